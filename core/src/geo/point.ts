@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+/** A point in a list: latitude first, unlike GeoJSON. */
+export type LatLng = [lat: number, lng: number];
+
+/** A point on its own. */
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const latSchema = z.number().min(-90).max(90);
+export const lngSchema = z.number().min(-180).max(180);
+export const latLngSchema = z.tuple([latSchema, lngSchema]);
+export const pointSchema = z.object({ lat: latSchema, lng: lngSchema });
+
+export const toPoint = ([lat, lng]: LatLng): Point => ({ lat, lng });
+export const toLatLng = ({ lat, lng }: Point): LatLng => [lat, lng];
+
+/** Brings a longitude, or a difference of angles, into [-180, 180]. */
+export const wrapDegrees = (degrees: number): number =>
+  degrees - 360 * Math.round(degrees / 360);

@@ -1,0 +1,86 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**'];
+
+/** Imports run one way: these files may not reach back to `group`. */
+const layer = (files, group) => ({
+  files,
+  ignores: tests,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          { group, message: 'Imports run one way: see docs/architecture.md.' },
+        ],
+      },
+    ],
+  },
+});
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    'data/',
+    'e2e/results/',
+    'app/{.expo,ios,android}/',
+    'app/src/lib/react-query/schema.d.ts',
+  ]),
+  { files: ['app/**/*.{js,ts,tsx}'], extends: [expo] },
+  {
+    files: ['app/**/*.{js,ts,tsx}'],
+    // tsc checks imports, and these rules would parse every dependency again.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map(rule => [`import/${rule}`, 'off']),
+    ),
+  },
+  typescript.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    // Jest's mock factories are hoisted above imports.
+    files: ['app/**/*.test.{ts,tsx}', 'app/**/testing/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  layer(
+    ['core/src/**'],
+    [
+      'node:*',
+      'react',
+      'react-*',
+      'expo',
+      'expo-*',
+      '**/server/**',
+      '**/app/**',
+    ],
+  ),
+  layer(
+    ['server/src/lib/**'],
+    ['**/controllers/**', '**/express/**', '**/middleware/**', '**/jobs/**'],
+  ),
+  layer(
+    ['app/src/lib/**'],
+    ['~/views/**', '~/hooks/**', '~/store', '~/store/**'],
+  ),
+  layer(['app/src/{store,hooks,services,util}/**'], ['~/views/**']),
+  layer(['app/src/views/components/**'], ['~/views/scenes/**']),
+  // The router is where the scenes are put together.
+  { files: ['app/src/lib/nav/**'], rules: { 'no-restricted-imports': 'off' } },
+);
