@@ -1,0 +1,66 @@
+import { turnSchema } from '@route-crew/core/course/turn';
+import { boundsSchema } from '@route-crew/core/geo/bounds';
+import {
+  latLngSchema,
+  pointSchema,
+  type LatLng,
+} from '@route-crew/core/geo/point';
+import { z } from 'zod';
+
+/** Metres above the sea, one for each point of the line; null when unknown. */
+const elevationsSchema = z.array(z.number()).nullable();
+
+export const legSchema = z.object({
+  snapped: z.boolean(),
+  /** The leg's last point in the polyline, which is also the next leg's first. */
+  endIndex: z.int().min(1),
+  /** Why a leg is a straight line. */
+  reason: z.enum(['no_path', 'outside_data', 'no_route', 'too_far']).optional(),
+});
+export type Leg = z.infer<typeof legSchema>;
+
+export const snappedRouteSchema = z.object({
+  polyline: z.array(latLngSchema),
+  distanceM: z.int(),
+  legs: z.array(legSchema),
+  elevations: elevationsSchema,
+});
+export type SnappedRoute = z.infer<typeof snappedRouteSchema>;
+
+export const loopSchema = z.object({
+  polyline: z.array(latLngSchema),
+  distanceM: z.int(),
+  /** Snapping these gives the same line. The first and the last are the start. */
+  taps: z.array(latLngSchema),
+  elevations: elevationsSchema,
+});
+export type Loop = z.infer<typeof loopSchema>;
+
+export const lineDescriptionSchema = z.object({
+  turns: z.array(turnSchema),
+  /** Null when most of the line is off our paths. */
+  surface: z.enum(['paved', 'trail', 'track', 'mixed']).nullable(),
+  elevations: elevationsSchema,
+});
+export type LineDescription = z.infer<typeof lineDescriptionSchema>;
+
+export const coverageSchema = z.object({
+  bounds: boundsSchema,
+  /** A point on a path, where paths are dense. */
+  centre: pointSchema,
+  attribution: z.string(),
+});
+export type Coverage = z.infer<typeof coverageSchema>;
+
+/** The walkable paths of a city or a country. Long jobs give way to other requests. */
+export interface Paths {
+  coverage: Coverage;
+  /** Joins two taps or more along paths. A route that no course could hold is refused with a 422. */
+  snap(taps: readonly LatLng[]): Promise<SnappedRoute>;
+  /** Up to three different loops, best first; none when no path is near the start. */
+  loops(start: LatLng, distanceM: number): Promise<Loop[]>;
+  /** The turns, forks, surface and heights of a drawn or recorded line. */
+  describe(polyline: readonly LatLng[]): Promise<LineDescription>;
+  /** A Mapbox vector tile, or null where there is nothing to draw. */
+  tile(z: number, x: number, y: number): Uint8Array | null;
+}
