@@ -1,0 +1,3 @@
+import type { Routes } from '../endpoints.ts';
+
+export const rentalsRoutes: Routes = {};

@@ -1,0 +1,55 @@
+import { parseArgs } from 'node:util';
+import { hasWebApp } from './express/web-app.ts';
+import { readSettings, StartupError } from './lib/settings.ts';
+import { startServer, type RunningServer } from './server.ts';
+
+function readFlags() {
+  try {
+    const { values } = parseArgs({
+      options: {
+        sample: { type: 'boolean' },
+        'stand-ins': { type: 'boolean' },
+      },
+    });
+    return { sample: values.sample, standIns: values['stand-ins'] };
+  } catch {
+    throw new StartupError(
+      'The options are --sample and --stand-ins. Settings come from the environment.',
+    );
+  }
+}
+
+function announce({
+  url,
+  sampleAccounts,
+  services: { settings },
+}: RunningServer) {
+  console.log(
+    `Running Route Crew is ready at ${url}${hasWebApp(settings.webDir) ? '/app/' : ''}`,
+  );
+  if (settings.standIns)
+    console.log(
+      'Stand-ins are on: any credentials sign in, and nothing is kept.',
+    );
+  else
+    for (const [role, { email, password }] of Object.entries(
+      sampleAccounts ?? {},
+    ))
+      console.log(`  Sample ${role}: ${email}  password: ${password}`);
+}
+
+// Heard from the first moment, and more than once: a terminal and npm each pass on Ctrl-C.
+const stopAsked = new Promise(resolve =>
+  process.on('SIGTERM', resolve).on('SIGINT', resolve),
+);
+
+try {
+  const server = await startServer(readSettings(process.env, readFlags()));
+  announce(server);
+  await stopAsked;
+  await server.stop();
+  process.exit(0);
+} catch (error) {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,82 @@
+import { subDays } from 'date-fns/subDays';
+import { and, eq, gt, lte, ne } from 'drizzle-orm';
+import { onlyRow } from '../db/rows.ts';
+import { sessions, type Session } from '../db/schema/sessions.ts';
+import { users, type User } from '../db/schema/users.ts';
+import type { Db } from '../db/types.ts';
+import { hashToken, newToken } from './tokens.ts';
+
+const MAX_IDLE_DAYS = 180;
+
+export type Caller = {
+  user: User;
+  session: Session;
+};
+
+/** For a token that was handed out earlier, as a watch's is. */
+export const insertSession = async (
+  db: Db,
+  session: Pick<Session, 'userId' | 'scope' | 'tokenHash'>,
+): Promise<Session> =>
+  onlyRow(await db.insert(sessions).values(session).returning());
+
+/** Returns the new session's token, which is not stored. */
+export async function startSession(
+  db: Db,
+  userId: string,
+  scope: Session['scope'] = 'full',
+): Promise<string> {
+  const token = newToken();
+  await insertSession(db, { userId, scope, tokenHash: hashToken(token) });
+  return token;
+}
+
+/** Whose token this is. Using a session keeps it alive, at one write a day. */
+export async function findCaller(
+  db: Db,
+  token: string,
+): Promise<Caller | undefined> {
+  const now = new Date();
+  const [caller] = await db
+    .select({ user: users, session: sessions })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, hashToken(token)),
+        gt(sessions.lastUsedAt, subDays(now, MAX_IDLE_DAYS)),
+      ),
+    );
+  if (caller && caller.session.lastUsedAt < subDays(now, 1))
+    await db
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.id, caller.session.id));
+  return caller;
+}
+
+export async function endSession(db: Db, sessionId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+/** Signs a user out everywhere, watches included, but for the session to keep. */
+export async function endSessions(
+  db: Db,
+  userId: string,
+  keepId?: string,
+): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        keepId ? ne(sessions.id, keepId) : undefined,
+      ),
+    );
+}
+
+export async function dropIdleSessions(db: Db): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(lte(sessions.lastUsedAt, subDays(new Date(), MAX_IDLE_DAYS)));
+}

@@ -1,0 +1,6 @@
+import { resolve } from 'node:path';
+
+export const migrationsFolder = resolve(
+  import.meta.dirname,
+  '../../../drizzle',
+);

@@ -1,0 +1,28 @@
+import { XP_REASONS } from '@route-crew/core/xp/amounts';
+import {
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instantNow, primaryId } from '../columns.ts';
+import { users } from './users.ts';
+
+export const xpEvents = pgTable(
+  'xp_events',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    reason: text({ enum: XP_REASONS }).notNull(),
+    /** Zero once the operator has voided it. */
+    amount: integer().notNull(),
+    /** The run, course or spot. */
+    refId: uuid().notNull(),
+    createdAt: instantNow(),
+  },
+  table => [unique().on(table.refId, table.reason), index().on(table.userId)],
+);

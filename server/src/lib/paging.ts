@@ -1,0 +1,77 @@
+import { asc, desc, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import { invalid } from './errors.ts';
+
+/** A list's query; `.extend()` it. The answer is `{things, nextCursor}`. */
+export const pageQuery = z.object({
+  cursor: z.string().max(500).optional(),
+  limit: z.coerce.number().int().min(1).max(100).default(30),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+/** Null on the last page. */
+export const nextCursorSchema = z.string().nullable();
+
+/** The sort key of the previous page's last row, or undefined for the first page. */
+export function readCursor<Key>(
+  keySchema: z.ZodType<Key>,
+  cursor: string | undefined,
+) {
+  // openapi-react-query asks for its first page with cursor=0.
+  if (!cursor || cursor === '0') return undefined;
+  try {
+    return keySchema.parse(
+      JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+    );
+  } catch {
+    throw invalid('invalid', 'That cursor is not from this list.', {
+      field: 'cursor',
+    });
+  }
+}
+
+/** Cuts rows that were fetched with `limit + 1` to a page. */
+export function toPage<Row>(
+  rows: Row[],
+  limit: number,
+  keyOf: (row: Row) => unknown,
+) {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last
+      ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url')
+      : null,
+  };
+}
+
+const timeAndId = z.tuple([z.iso.datetime(), z.guid()]);
+
+/**
+ * The usual paging, by a time column with the id to break ties:
+ *
+ *     const page = pageByTime(runs.startedAt, runs.id, input);
+ *     const rows = await db.select().from(runs).where(and(mine, page.where))
+ *       .orderBy(...page.orderBy).limit(page.limit);
+ *     const { items, nextCursor } = page.cut(rows, run => [run.startedAt, run.id]);
+ */
+export function pageByTime(
+  time: PgColumn,
+  id: PgColumn,
+  { cursor, limit }: PageQuery,
+  first: 'newest' | 'oldest' = 'newest',
+) {
+  const key = readCursor(timeAndId, cursor);
+  const [direction, beyond] =
+    first === 'newest' ? [desc, sql`<`] : [asc, sql`>`];
+  return {
+    where:
+      key &&
+      sql`(${time}, ${id}) ${beyond} (${key[0]}::timestamptz, ${key[1]}::uuid)`,
+    orderBy: [direction(time), direction(id)],
+    limit: limit + 1,
+    cut: <Row>(rows: Row[], keyOf: (row: Row) => [Date, string]) =>
+      toPage(rows, limit, keyOf),
+  };
+}

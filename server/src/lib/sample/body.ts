@@ -1,0 +1,3 @@
+import type { AddSamples } from './context.ts';
+
+export const addBodySamples: AddSamples = async () => {};

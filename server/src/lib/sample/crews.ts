@@ -1,0 +1,3 @@
+import type { AddSamples } from './context.ts';
+
+export const addCrewsSamples: AddSamples = async () => {};

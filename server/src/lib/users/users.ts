@@ -1,0 +1,47 @@
+import type { Profile } from '@route-crew/core/account/profile';
+import { eq } from 'drizzle-orm';
+import { users, type User } from '../db/schema/users.ts';
+import type { Db, Tx } from '../db/types.ts';
+import { notFound, notSignedIn } from '../errors.ts';
+
+/** All that others may see of a user, for a `select`. */
+export const publicUserColumns = {
+  id: users.id,
+  nickname: users.nickname,
+  tier: users.tier,
+};
+
+/** Makes one user's transactions take turns, and gives the row as it is now. */
+export async function lockUser(tx: Tx, userId: string): Promise<User> {
+  const [user] = await tx
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (!user) throw notFound('account');
+  return user;
+}
+
+/** `email` has been through `emailSchema`. */
+export async function findUserByEmail(
+  db: Db,
+  email: string,
+): Promise<User | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  return user;
+}
+
+export async function updateProfile(
+  db: Db,
+  user: User,
+  changes: Partial<Profile>,
+): Promise<User> {
+  if (Object.keys(changes).length === 0) return user;
+  const [updated] = await db
+    .update(users)
+    .set(changes)
+    .where(eq(users.id, user.id))
+    .returning();
+  if (!updated) throw notSignedIn();
+  return updated;
+}

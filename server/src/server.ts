@@ -1,0 +1,102 @@
+import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import { createServer, type RequestListener, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { createApp } from './express/app.ts';
+import type { Routes } from './express/endpoints.ts';
+import { routing } from './express/routing.ts';
+import { startJobs } from './jobs/index.ts';
+import { openDatabase } from './lib/db/open.ts';
+import type { Database } from './lib/db/types.ts';
+import { createLogger, type Logger } from './lib/logger.ts';
+import { ensureSamples } from './lib/sample/index.ts';
+import { createServices } from './lib/services.ts';
+import { StartupError, type StartSettings } from './lib/settings.ts';
+
+/** How long open requests get to finish when the server stops. */
+const GRACE_MS = 8_000;
+
+interface Parts {
+  logger?: Logger;
+  database?: Database;
+  routes?: Routes;
+  timedJobs?: boolean;
+}
+
+const stillStarting: RequestListener = (_request, response) => {
+  response
+    .writeHead(503, { 'Content-Type': 'application/json', 'Retry-After': '1' })
+    .end(
+      JSON.stringify({
+        error: { code: 'starting', message: 'The server is starting.' },
+      }),
+    );
+};
+
+async function listen(
+  http: Server,
+  { host, port }: StartSettings,
+): Promise<string> {
+  await once(http.listen({ host, port, backlog: 4096 }), 'listening').catch(
+    error => {
+      throw new StartupError(
+        `Cannot listen on ${host}:${port} (${error.code}). Set another PORT or HOST.`,
+      );
+    },
+  );
+  const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host;
+  return `http://${isIPv6(name) ? `[${name}]` : name}:${(http.address() as AddressInfo).port}`;
+}
+
+async function drain(http: Server) {
+  const idle = setInterval(() => http.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS);
+  await new Promise(resolve => http.close(resolve));
+  clearInterval(idle);
+  clearTimeout(deadline);
+}
+
+/** Starts a whole server. It listens first, so that a port in use fails before any slow work. */
+export async function startServer(
+  startSettings: StartSettings,
+  parts: Parts = {},
+) {
+  const {
+    logger = createLogger(startSettings.logLevel),
+    routes = routing,
+    timedJobs = true,
+  } = parts;
+  // Longer than a proxy's usual 60 s, so that the proxy is the one to close.
+  const http = createServer({ keepAliveTimeout: 65_000 }, stillStarting);
+  const url = await listen(http, startSettings);
+  const settings = {
+    ...startSettings,
+    publicUrl: startSettings.publicUrl ?? url,
+  };
+
+  const opened = new AsyncDisposableStack();
+  const stop = async () => {
+    await drain(http);
+    await opened.disposeAsync();
+  };
+
+  try {
+    await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+    const database = parts.database ?? (await openDatabase(settings, logger));
+    opened.defer(() => database.close());
+    const services = await createServices(settings, logger, database);
+    const sampleAccounts = settings.sample
+      ? await ensureSamples(services)
+      : null;
+    if (timedJobs) opened.defer(startJobs(services));
+    http
+      .off('request', stillStarting)
+      .on('request', createApp(services, routes));
+    return { url, services, sampleAccounts, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
+
+export type RunningServer = Awaited<ReturnType<typeof startServer>>;

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Profile } from '@route-crew/core/account/profile';
+import type { Routes } from '../express/endpoints.ts';
+import { routing } from '../express/routing.ts';
+import { startSession } from '../lib/auth/sessions.ts';
+import type { Logger } from '../lib/logger.ts';
+import { readSettings, type Flags } from '../lib/settings.ts';
+import { startServer } from '../server.ts';
+import { createClient } from './client.ts';
+import { createTestDatabase, openTestPglite, postgresUrl } from './database.ts';
+
+export const ADMIN_TOKEN = 'the-operator-in-tests';
+export const PASSWORD = 'correct horse battery';
+
+export interface TestOptions extends Flags {
+  env?: Record<string, string>;
+  /** Served beside the real ones. */
+  routes?: Routes;
+  logger?: Logger;
+}
+
+/**
+ * A real server on a free loopback port, with an empty database: in memory, or on the PostgreSQL
+ * server of TEST_DATABASE_URL. No timed job runs.
+ */
+export async function startTestServer({
+  env,
+  routes,
+  logger,
+  ...flags
+}: TestOptions = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'route-crew-test-'));
+  const needsEmbedded = flags.sample || flags.standIns;
+  const postgres =
+    postgresUrl && !needsEmbedded && !env?.DATABASE_URL
+      ? await createTestDatabase(postgresUrl)
+      : undefined;
+  const settings = readSettings(
+    {
+      PORT: '0',
+      DATA_DIR: dataDir,
+      DATABASE_URL: postgres?.url,
+      ADMIN_TOKEN,
+      ADDRESS_RATE_LIMIT: '10000000',
+      LOG_LEVEL: 'warn',
+      ...env,
+    },
+    flags,
+  );
+  const server = await startServer(settings, {
+    database: settings.databaseUrl ? undefined : await openTestPglite(),
+    routes: { ...routing, ...routes },
+    timedJobs: false,
+    logger,
+  });
+  const { url, services } = server;
+  const withToken = (token?: string) => createClient(url, token);
+
+  return {
+    ...server,
+    db: services.db,
+    withToken,
+    anonymous: withToken(),
+    admin: withToken(ADMIN_TOKEN),
+
+    /** A new account with its profile filled in: a client with `id`, `email`, `token` and `user`. */
+    async signUp(profile: Partial<Profile> = {}) {
+      const email = `${randomUUID()}@example.com`;
+      const created = await withToken().post('/auth/email', {
+        email,
+        password: PASSWORD,
+        create: true,
+      });
+      const { token } = created.body;
+      const client = withToken(token);
+      const { status, body: user } = await client.patch('/me', {
+        nickname: 'Runner',
+        birthYear: 1990,
+        sex: 'f',
+        homeArea: { lat: 37.5283, lng: 126.9326 },
+        ...profile,
+      });
+      if (status !== 200)
+        throw new Error(
+          `Sign-up failed: ${JSON.stringify([created.body, user])}`,
+        );
+      return {
+        ...client,
+        id: user.id as string,
+        email,
+        token: token as string,
+        user,
+      };
+    },
+
+    /** A client with a watch's token for that user. */
+    watchOf: async (user: { id: string }) =>
+      withToken(await startSession(services.db, user.id, 'watch')),
+
+    async stop() {
+      await server.stop();
+      await postgres?.drop();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestUser = Awaited<ReturnType<TestServer['signUp']>>;
