@@ -1,0 +1,41 @@
+// The package's main entry imports node:stream, which Metro cannot bundle, so
+// this joins its sniffer to the decoder that it uses itself.
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { getEncoding } from 'encoding-sniffer/sniffer';
+import type { Work } from './pacing.ts';
+import { GpxRefusal, type GpxRefusalCode } from './problems.ts';
+
+const CHUNK_BYTES = 256 * 1024;
+
+const SIGNATURES: [offset: number, text: string, code: GpxRefusalCode][] = [
+  [8, '.FIT', 'gpx_is_fit'],
+  [0, 'PK\x03\x04', 'gpx_is_zip'],
+  [0, 'PK\x05\x06', 'gpx_is_zip'],
+  [0, '\x1f\x8b', 'gpx_is_gzip'],
+];
+
+/** The text of a file, by its byte order mark or XML declaration. */
+export function* decode(bytes: Uint8Array): Work<string> {
+  for (const [offset, text, code] of SIGNATURES)
+    if ([...text].every((char, i) => bytes[offset + i] === char.charCodeAt(0)))
+      throw new GpxRefusal(code);
+
+  // Blank lines at the top would hide the declaration from the sniffer.
+  const start = bytes.findIndex(byte => ![9, 10, 13, 32].includes(byte));
+  if (start < 0) throw new GpxRefusal('gpx_empty');
+  const encoding = getEncoding(bytes.subarray(start), {
+    defaultEncoding: 'utf-8',
+  });
+  if (encoding === 'replacement') throw new GpxRefusal('gpx_encoding');
+
+  const decoder = new TextDecoder(encoding);
+  let text = '';
+  for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+    const end = at + CHUNK_BYTES;
+    text += decoder.decode(bytes.subarray(at, end), {
+      stream: end < bytes.length,
+    });
+    yield 0;
+  }
+  return text;
+}

@@ -1,0 +1,171 @@
+import { z } from 'zod';
+import { COURSE_LIMITS, SURFACES } from '../course/course.ts';
+import { climbM } from '../course/elevation.ts';
+import { findTurns } from '../course/find-turns.ts';
+import { thumbnailLine } from '../course/picture.ts';
+import { SPOT_KINDS } from '../course/spot.ts';
+import { turnSchema } from '../course/turn.ts';
+import { latLngSchema, pointSchema } from '../geo/point.ts';
+import { simplify } from '../geo/simplify.ts';
+import { cleanLine, cleanText } from './clean-text.ts';
+import { joinParts, type Part } from './join-parts.ts';
+import { pace, type Pacing, type Work } from './pacing.ts';
+import {
+  GPX_MAX_BYTES,
+  GpxRefusal,
+  gpxWarning,
+  gpxWarningSchema,
+} from './problems.ts';
+import {
+  readDocument,
+  toNumber,
+  valueIn,
+  type GpxDocument,
+} from './read-document.ts';
+import { isPlace, toSpot } from './waypoints.ts';
+
+export const gpxDraftSchema = z.object({
+  title: z.string().nullable(),
+  description: z.string(),
+  surface: z.enum(SURFACES).optional(),
+  polyline: z.array(latLngSchema),
+  elevations: z.array(z.number().nullable()).nullable(),
+  distanceM: z.int(),
+  elevGainM: z.int().nullable(),
+  turns: z.array(turnSchema),
+  spots: z.array(
+    pointSchema.extend({ kind: z.enum(SPOT_KINDS), name: z.string() }),
+  ),
+  warnings: z.array(gpxWarningSchema),
+  /** Which of `parts` this draft is. */
+  part: z.int(),
+  /** The file's far-apart parts, longest first. */
+  parts: z.array(
+    z.object({
+      title: z.string().nullable(),
+      distanceM: z.int(),
+      thumbnail: z.array(latLngSchema),
+    }),
+  ),
+});
+export type GpxDraft = z.infer<typeof gpxDraftSchema>;
+
+export interface ImportOptions extends Pacing {
+  fileName?: string;
+  /** An index into an earlier draft's `parts`; the longest by default. */
+  part?: number;
+}
+
+const QUIET_GAP_M = 40;
+const OFFERED_PARTS = 20;
+
+const heightText = valueIn('ele');
+const timeText = valueIn('time');
+
+/** Turns a GPX file into an unsaved course, or rejects with a `GpxRefusal`. */
+export const importGpx = (bytes: Uint8Array, options: ImportOptions = {}) =>
+  pace(draftFrom(bytes, options), options);
+
+function* draftFrom(
+  bytes: Uint8Array,
+  { fileName, part: chosen = 0 }: ImportOptions,
+): Work<GpxDraft> {
+  if (bytes.length > GPX_MAX_BYTES) throw new GpxRefusal('gpx_too_large');
+  const document = yield* readDocument(bytes);
+  const allParts = partsOf(document);
+  const offered = allParts.filter(isLine).slice(0, OFFERED_PARTS);
+  const part = offered[chosen];
+  if (!part) throw new GpxRefusal('gpx_no_such_part');
+  yield 0.92;
+
+  const { points, contents } = thinned(part);
+  const heightsM = contents.map(heightM);
+  const elevGainM = climbM(heightsM);
+  yield 0.94;
+
+  const turns = findTurns(points);
+  yield 0.98;
+
+  const places = document.waypoints.filter(isPlace);
+  const titleFrom = (...names: (string | undefined)[]) =>
+    names.map(name => cleanLine(name, COURSE_LIMITS.titleMax)).find(Boolean) ??
+    null;
+  // A recording's description is a diary entry, often with times in it.
+  const description = contents.some(timeText)
+    ? ''
+    : (part.labels.desc ?? document.labels.desc);
+  const warnings = [
+    part.longestGapM > QUIET_GAP_M &&
+      gpxWarning('gap_joined', Math.round(part.longestGapM)),
+    allParts.length > 1 && gpxWarning('parts_far_apart', allParts.length),
+    document.unreadablePoints > 0 &&
+      gpxWarning('points_unreadable', document.unreadablePoints),
+    points !== part.points && gpxWarning('points_thinned', points.length),
+    places.length > COURSE_LIMITS.spots &&
+      gpxWarning('spots_left_out', places.length - COURSE_LIMITS.spots),
+  ];
+  return {
+    title: titleFrom(
+      part.labels.name,
+      document.labels.name,
+      fileName?.replace(/\.(gpx|xml)$/i, ''),
+    ),
+    description: cleanText(description, COURSE_LIMITS.descriptionMax),
+    surface: SURFACES.find(surface => surface === part.labels.surface),
+    polyline: points,
+    elevations: elevGainM === null ? null : heightsM,
+    distanceM: Math.round(part.distanceM),
+    elevGainM,
+    turns,
+    spots: places.slice(0, COURSE_LIMITS.spots).map(toSpot),
+    warnings: warnings.filter(warning => warning !== false),
+    part: chosen,
+    parts: offered.map(other => ({
+      title: titleFrom(other.labels.name),
+      distanceM: Math.round(other.distanceM),
+      thumbnail: thumbnailLine(other.points),
+    })),
+  };
+}
+
+const isLine = (part: Part) => part.points.length > 1;
+
+/** Tracks win over routes, which in the same file are the same way again. */
+function partsOf({ trackSegments, routes, waypoints }: GpxDocument): Part[] {
+  for (const segments of [trackSegments, routes]) {
+    const parts = joinParts(segments);
+    if (parts.some(isLine)) return parts;
+  }
+  const noPoints = [...trackSegments, ...routes].every(
+    segment => segment.points.length === 0,
+  );
+  throw new GpxRefusal(
+    noPoints && waypoints.length > 0
+      ? 'gpx_only_waypoints'
+      : 'gpx_too_few_points',
+  );
+}
+
+function thinned(part: Part): Pick<Part, 'points' | 'contents'> {
+  let points = part.points;
+  for (
+    let toleranceM = 0.1;
+    points.length > COURSE_LIMITS.points;
+    toleranceM *= 4
+  )
+    points = simplify(points, toleranceM);
+  if (points === part.points) return part;
+  const kept = new Set(points);
+  return {
+    points,
+    contents: part.contents.filter((_, i) => kept.has(part.points[i]!)),
+  };
+}
+
+/** Heights such as -32768 stand for none. */
+function heightM(content: string): number | null {
+  const metres = toNumber(heightText(content));
+  return metres >= COURSE_LIMITS.lowestM && metres <= COURSE_LIMITS.highestM
+    ? Math.round(metres * 100) / 100
+    : null;
+}

@@ -1,0 +1,60 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { lengthM } from '../geo/line.ts';
+import { importGpx } from './import-gpx.ts';
+import { GpxRefusal } from './problems.ts';
+import { readGpxTrack } from './read-track.ts';
+import { bytesOf } from './testing/files.ts';
+import { courseToGpx } from './write-gpx.ts';
+
+const folder = new URL('../../../../shared/gpx/', import.meta.url);
+const read = name => readFileSync(new URL(name, folder));
+const present = existsSync(folder);
+
+describe.skipIf(!present)('files from other apps', () => {
+  const files = present ? JSON.parse(read('expected.json').toString()) : {};
+
+  test.each(Object.entries(files))('%s', async (name, expected) => {
+    const importing = importGpx(read(name), { fileName: basename(name) });
+    if (!expected.accept) return expect(importing).rejects.toThrow(GpxRefusal);
+    const draft = await importing;
+
+    if (expected.distanceM)
+      expect(
+        Math.abs(draft.distanceM - expected.distanceM),
+      ).toBeLessThanOrEqual(Math.max(1, expected.distanceM / 100));
+    else expect(draft.distanceM).toBeLessThanOrEqual(expected.maxDistanceM);
+    expect(Math.round(lengthM(draft.polyline))).toBe(draft.distanceM);
+    expect(draft.warnings.length > 0).toBe(expected.warns ?? false);
+    if (expected.title) expect(draft.title).toBe(expected.title);
+    if (expected.turns)
+      expect(draft.turns).toMatchObject(
+        expected.turns.map(turn => ({
+          ...turn,
+          distFromStartM: expect.closeTo(turn.distFromStartM, -1),
+        })),
+      );
+    if (expected.elevGainM) {
+      expect(draft.elevGainM).toBeGreaterThanOrEqual(expected.elevGainM[0]);
+      expect(draft.elevGainM).toBeLessThanOrEqual(expected.elevGainM[1]);
+    }
+
+    const again = await importGpx(bytesOf(courseToGpx(draft)));
+    expect(again).toEqual({ ...draft, warnings: [], parts: expect.any(Array) });
+  });
+
+  test('EUC-KR is read', async () => {
+    expect((await importGpx(read('made/euc-kr.gpx'))).title).toBe(
+      '서울숲 달리기',
+    );
+  });
+
+  test('a recording gives its times and heart rates', async () => {
+    const [first] = await readGpxTrack(read('real/garmin-connect-run-hr.gpx'));
+    expect(first).toMatchObject({
+      t: Date.parse('2012-10-24T23:29:40Z'),
+      hr: 130,
+    });
+  });
+});
