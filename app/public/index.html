@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #f6f5f5;
+        word-break: keep-all;
+      }
+      #root {
+        display: flex;
+      }
+      #root:empty {
+        background: #e86a1e;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #121214;
+          color-scheme: dark;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Route Crew needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,10 @@
+// Metro turns an imported asset into its number in the bundle.
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

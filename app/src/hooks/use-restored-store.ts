@@ -1,0 +1,9 @@
+import { useEffect, useState } from 'react';
+import { restoreStore } from '~/store/stored-slice';
+
+/** Whether the store holds what the device had saved. */
+export function useRestoredStore(): boolean {
+  const [isRestored, setIsRestored] = useState(false);
+  useEffect(() => void restoreStore().then(() => setIsRestored(true)), []);
+  return isRestored;
+}

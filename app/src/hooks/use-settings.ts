@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { settings, type Settings } from '~/store/settings';
+
+export const useSettings = (): Settings => useSelector(settings.select);

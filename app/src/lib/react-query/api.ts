@@ -1,0 +1,20 @@
+import createFetchClient, { type MethodResponse } from 'openapi-fetch';
+import createQueryHooks from 'openapi-react-query';
+import type { HttpMethod, PathsWithMethod } from 'openapi-typescript-helpers';
+import { serverUrl } from '../server-url';
+import type { paths } from './schema';
+import { send } from './send';
+
+/** For calls outside React. A failed call rejects with an `ApiError`. */
+export const http = createFetchClient<paths>({
+  baseUrl: serverUrl,
+  fetch: request => send(request),
+});
+
+export const api = createQueryHooks(http);
+
+/** The body that a route answers with. */
+export type Reply<
+  Method extends HttpMethod,
+  Path extends PathsWithMethod<paths, Method>,
+> = MethodResponse<typeof http, Method, Path>;

@@ -1,0 +1,6 @@
+export const serverUrl = new URL(
+  process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:4000',
+).origin;
+
+/** What stands before a screen's path in a link. */
+export const linkRoot: string | undefined = undefined;

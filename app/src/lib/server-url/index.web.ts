@@ -1,0 +1,3 @@
+export const serverUrl = window.location.origin;
+
+export const linkRoot: string | undefined = 'app';

@@ -1,0 +1,37 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { useRestoredStore } from '~/hooks/use-restored-store';
+import { Router } from '~/lib/nav/router';
+import { queryClient } from '~/lib/react-query/client';
+import { store } from '~/store';
+import { CrashView } from '~/views/components/crash-view';
+import { Notices } from '~/views/components/notices';
+
+export function Root() {
+  if (!useRestoredStore()) return null;
+  return (
+    <StoreProvider store={store}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView style={{ flex: 1 }}>
+          <SafeAreaProvider>
+            <ActionSheetProvider>
+              <View style={{ flex: 1 }}>
+                <StatusBar style="light" />
+                <ErrorBoundary FallbackComponent={CrashView}>
+                  <Router />
+                </ErrorBoundary>
+                <Notices />
+              </View>
+            </ActionSheetProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </StoreProvider>
+  );
+}

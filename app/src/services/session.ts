@@ -1,0 +1,43 @@
+import type { User } from '@route-crew/core/account/user';
+import { http } from '~/lib/react-query/api';
+import { queryClient } from '~/lib/react-query/client';
+import { whenSessionEnds } from '~/lib/react-query/send';
+import {
+  forgetSessionToken,
+  readSessionToken,
+  saveSessionToken,
+} from '~/lib/session-token';
+import { store } from '~/store';
+import { signedOut } from '~/store/account-events';
+import { session } from '~/store/session';
+
+export async function beginSession({
+  token,
+  user,
+}: {
+  token: string;
+  user: User;
+}): Promise<void> {
+  await saveSessionToken(token);
+  void queryClient.resetQueries();
+  store.dispatch(session.actions.began(user));
+}
+
+/** Forgets the account on this device. */
+export async function endSession(): Promise<void> {
+  const forgotten = forgetSessionToken();
+  store.dispatch(signedOut());
+  queryClient.clear();
+  await forgotten;
+}
+
+/** Signs out at once, and revokes the token if the server can be reached. */
+export async function signOut(): Promise<void> {
+  const token = await readSessionToken();
+  await endSession();
+  await http
+    .POST('/auth/sign-out', { headers: { authorization: `Bearer ${token}` } })
+    .catch(() => {});
+}
+
+whenSessionEnds(() => void endSession());

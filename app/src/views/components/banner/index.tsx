@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { useTheme } from '~/hooks/use-theme';
+import { TONES, type Tone } from '~/util/theme';
+import { Button } from '../button';
+import { Icon, type IconName } from '../icon';
+import { Text } from '../text';
+
+interface Props {
+  text: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void; busy?: boolean };
+}
+
+export function Banner({
+  text,
+  tone = 'warning',
+  icon = 'information-circle',
+  action,
+}: Props) {
+  const { colors, space, touch } = useTheme();
+  const { ink, tint } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={{
+        minHeight: touch,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.s,
+        paddingHorizontal: space.m,
+        backgroundColor: colors[tint],
+      }}
+    >
+      <Icon name={icon} size={18} color={ink} />
+      <Text size="small" style={{ flex: 1, paddingVertical: space.s }}>
+        {text}
+      </Text>
+      {action && (
+        <Button small kind="link" {...action} style={{ maxWidth: '40%' }} />
+      )}
+    </View>
+  );
+}

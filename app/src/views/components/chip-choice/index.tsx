@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { useTheme } from '~/hooks/use-theme';
+import { Chip } from '../chip';
+import { Field } from '../field';
+import type { IconName } from '../icon';
+
+interface Props<Value> {
+  label: string;
+  options: {
+    value: Value;
+    label: string;
+    icon?: IconName;
+    disabled?: boolean;
+  }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  hint?: string;
+  error?: string;
+}
+
+/** A form field that picks one of a few values. */
+export function ChipChoice<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  ...field
+}: Props<Value>) {
+  const { space } = useTheme();
+  return (
+    <Field {...field}>
+      <View
+        role="radiogroup"
+        aria-label={field.label}
+        style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s }}
+      >
+        {options.map(({ value: own, ...chip }) => (
+          <Chip
+            key={String(own)}
+            {...chip}
+            role="radio"
+            selected={own === value}
+            onPress={() => onChange(own)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}

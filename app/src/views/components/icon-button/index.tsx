@@ -1,0 +1,53 @@
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { useTheme } from '~/hooks/use-theme';
+import type { ColorName } from '~/util/theme';
+import { Icon, type IconName } from '../icon';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** `onBrand` in a header. */
+  color?: ColorName;
+  /** On a white disc, to stand over a map. */
+  raised?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'text',
+  raised,
+  disabled,
+  style,
+}: Props) {
+  const { colors, touch } = useTheme();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [
+        {
+          width: touch,
+          height: touch,
+          alignItems: 'center',
+          justifyContent: 'center',
+        },
+        { opacity: disabled ? 0.35 : pressed ? 0.6 : 1 },
+        raised && {
+          backgroundColor: colors.surface,
+          borderRadius: touch / 2,
+          boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
+        },
+        style,
+      ]}
+    >
+      <Icon name={icon} size={22} color={color} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useTheme } from '~/hooks/use-theme';
+import { Icon, type IconName } from '../icon';
+import { Text } from '../text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** A short figure at the right. */
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Stands outside the pressed area, so it may be a control of its own. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  destructive?: boolean;
+  accessibilityLabel?: string;
+  /** More lines under the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  destructive,
+  accessibilityLabel,
+  children,
+}: Props) {
+  const { colors, space } = useTheme();
+  const layout = {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+  } as const;
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={destructive ? 'danger' : 'brand'} />}
+      <View style={{ flex: 1 }}>
+        <Text
+          size={16}
+          color={destructive ? 'danger' : 'text'}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text size="small" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {value ? (
+        <Text figures style={{ maxWidth: '45%', textAlign: 'right' }}>
+          {value}
+        </Text>
+      ) : null}
+      {onPress && !trailing && (
+        <Icon name="chevron-forward" size={16} color="muted" />
+      )}
+    </>
+  );
+
+  return (
+    <View
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        backgroundColor: colors.surface,
+        borderBottomWidth: 1,
+        borderColor: colors.border,
+      }}
+    >
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={
+            accessibilityLabel ??
+            [title, subtitle, value].filter(Boolean).join(', ')
+          }
+          onPress={onPress}
+          style={({ pressed }) => [
+            layout,
+            pressed && { backgroundColor: colors.pressed },
+          ]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={layout}>{content}</View>
+      )}
+      {trailing && <View style={{ paddingRight: space.m }}>{trailing}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '~/hooks/use-theme';
+import { IconButton } from '../icon-button';
+import { Text } from '../text';
+
+interface Props {
+  title: string;
+  visible: boolean;
+  onClose: () => void;
+  children: ReactNode;
+  /** Rows run from edge to edge. */
+  flush?: boolean;
+  footer?: ReactNode;
+}
+
+/** A modal sheet, as tall as its content. */
+export function Sheet({
+  title,
+  visible,
+  onClose,
+  children,
+  flush,
+  footer,
+}: Props) {
+  const { colors, space, column, touch } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+  if (!visible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* Twice as tall, so that its edge is not seen sliding up with the sheet. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[
+          StyleSheet.absoluteFill,
+          { top: '-100%', backgroundColor: colors.scrim },
+        ]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{
+          flex: 1,
+          justifyContent: 'flex-end',
+          paddingTop: insets.top + space.xl,
+          pointerEvents: 'box-none',
+        }}
+      >
+        <View
+          style={{
+            flexShrink: 1,
+            width: '100%',
+            maxWidth: column,
+            alignSelf: 'center',
+            paddingBottom: insets.bottom,
+            overflow: 'hidden',
+            borderTopLeftRadius: 12,
+            borderTopRightRadius: 12,
+            backgroundColor: colors.surface,
+          }}
+        >
+          <View
+            style={{
+              flexDirection: 'row',
+              alignItems: 'center',
+              padding: space.xs,
+              backgroundColor: colors.bar,
+            }}
+          >
+            <IconButton
+              icon="close"
+              label={t('Close')}
+              color="onBrand"
+              onPress={onClose}
+            />
+            <Text
+              role="heading"
+              bold
+              centred
+              size="title"
+              color="onBrand"
+              style={{ flex: 1, marginRight: touch }}
+            >
+              {title}
+            </Text>
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={!flush && { padding: space.l, gap: space.m }}
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <View
+              style={{
+                padding: space.m,
+                gap: space.s,
+                borderTopWidth: 1,
+                borderColor: colors.border,
+              }}
+            >
+              {footer}
+            </View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

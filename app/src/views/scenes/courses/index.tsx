@@ -1,0 +1,1 @@
+export { UpcomingScene as CoursesScene } from '../upcoming';

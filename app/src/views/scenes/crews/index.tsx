@@ -1,0 +1,1 @@
+export { UpcomingScene as CrewsScene } from '../upcoming';

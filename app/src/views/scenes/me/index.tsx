@@ -1,0 +1,1 @@
+export { UpcomingScene as MeScene } from '../upcoming';

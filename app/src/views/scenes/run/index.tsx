@@ -1,0 +1,1 @@
+export { UpcomingScene as RunScene } from '../upcoming';

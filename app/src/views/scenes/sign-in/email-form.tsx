@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  MIN_PASSWORD_LENGTH,
+  signInSchema,
+  signUpSchema,
+} from '@route-crew/core/account/credentials';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { api } from '~/lib/react-query/api';
+import { beginSession } from '~/services/session';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { FormInput } from '~/views/components/form-input';
+import { MutationBanner } from '~/views/components/retry-banner';
+
+export function EmailForm() {
+  const { t } = useTranslation();
+  const [create, setCreate] = useState(false);
+  const { control, handleSubmit, setFocus, clearErrors } = useForm({
+    resolver: zodResolver(create ? signUpSchema : signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const signIn = api.useMutation('post', '/auth/email', {
+    onSuccess: beginSession,
+  });
+  const submit = handleSubmit(credentials =>
+    signIn.mutate({ body: { ...credentials, create } }),
+  );
+  const passwordRule = t('Use at least {{least}} characters.', {
+    least: MIN_PASSWORD_LENGTH,
+  });
+
+  const switchForm = () => {
+    setCreate(!create);
+    clearErrors();
+    signIn.reset();
+  };
+
+  return (
+    <Card>
+      <FormInput
+        control={control}
+        name="email"
+        label={t('Email')}
+        invalid={t('Enter an email address, such as name@example.com.')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormInput
+        control={control}
+        name="password"
+        label={t('Password')}
+        hint={create ? passwordRule : undefined}
+        invalid={create ? passwordRule : t('Enter your password.')}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete={create ? 'new-password' : 'current-password'}
+        enterKeyHint="go"
+        onSubmitEditing={() => void submit()}
+      />
+      <MutationBanner mutation={signIn} />
+      <Button
+        label={create ? t('Create account') : t('Sign in')}
+        busy={signIn.isPending}
+        onPress={() => void submit()}
+      />
+      <Button
+        kind="link"
+        small
+        label={
+          create
+            ? t('I already have an account')
+            : t('New here? Create an account')
+        }
+        onPress={switchForm}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+export const BMI_CLASSES = [
+  'underweight',
+  'normal',
+  'pre_obese',
+  'obese',
+] as const;
+export type BmiClass = (typeof BMI_CLASSES)[number];
+
+/** Where each class after the first begins: the Korean Society for the Study of Obesity's adult cut-offs. */
+export const BMI_CUTOFFS = [18.5, 23, 25];
+
+export const ADULT_AGE = 19;
+
+/** Rounded to one decimal before it is classed, so that the number and its label agree. */
+export function bodyMassIndex(
+  heightCm: number,
+  weightKg: number,
+): { bmi: number; bmiClass: BmiClass } {
+  const bmi = Math.round((weightKg * 100_000) / heightCm ** 2) / 10;
+  return {
+    bmi,
+    bmiClass: BMI_CLASSES[BMI_CUTOFFS.filter(cutoff => bmi >= cutoff).length]!,
+  };
+}
+
+export const BODY_FAT_CLASSES = [
+  'below_overweight',
+  'overweight',
+  'obese',
+] as const;
+export type BodyFatClass = (typeof BODY_FAT_CLASSES)[number];
+
+/** Cut-offs from a DXA study of KNHANES 2009–10 (doi:10.1111/cen.12162), and the KISS FitS mean. */
+export const BODY_FAT_REFERENCE = {
+  m: { cutoffs: [20.6, 26], koreanMean: 22.6, inBodyRange: [10, 20] },
+  f: { cutoffs: [33.4, 36], koreanMean: 31.4, inBodyRange: [18, 28] },
+};
+
+export const bodyFatClass = (
+  bodyFatPct: number,
+  sex: 'm' | 'f',
+): BodyFatClass =>
+  BODY_FAT_CLASSES[
+    BODY_FAT_REFERENCE[sex].cutoffs.filter(cutoff => bodyFatPct >= cutoff)
+      .length
+  ]!;

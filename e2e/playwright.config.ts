@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const chromium =
+  process.env.CHROMIUM_PATH ??
+  process.env.PATH?.split(delimiter)
+    .map(folder => join(folder, 'chromium'))
+    .find(file => existsSync(file));
+
+export default defineConfig({
+  testMatch: '*.test.ts',
+  outputDir: 'results',
+  reporter: 'list',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Stockholm',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: chromium,
+      // The map needs WebGL, which a machine with no GPU has only in software.
+      args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+    },
+  },
+});

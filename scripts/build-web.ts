@@ -1,0 +1,78 @@
+// Builds the web app into app/dist, unless it was built from the same sources.
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import {
+  cpSync,
+  existsSync,
+  globSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const root = join(import.meta.dirname, '..');
+const built = join(root, 'app/dist');
+const building = join(root, 'app/.expo/web-build');
+const installed = (path: string) => fileURLToPath(import.meta.resolve(path));
+
+function hashSources(): string {
+  const hash = createHash('sha256');
+  const files = globSync(
+    [
+      'app/{src,assets,public,modules}/**',
+      'app/*.{ts,js,json}',
+      'core/src/**',
+      'package-lock.json',
+      'scripts/build-web.ts',
+    ],
+    {
+      cwd: root,
+      exclude: ['**/*.test.*', '**/testing/**'],
+    },
+  );
+  for (const file of files.sort()) {
+    if (statSync(join(root, file)).isFile())
+      hash.update(file).update(readFileSync(join(root, file)));
+  }
+  return hash.digest('hex');
+}
+
+const sources = hashSources();
+const stamp = join(built, '.sources');
+
+if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== sources) {
+  console.log('Building the web app…');
+  execFileSync(
+    process.execPath,
+    [
+      installed('expo/bin/cli'),
+      'export',
+      '--platform',
+      'web',
+      '--output-dir',
+      building,
+    ],
+    {
+      cwd: join(root, 'app'),
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        WEB_BASE_URL: '/app',
+      },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  );
+  // Metro does not bundle MapLibre's worker.
+  cpSync(
+    installed('maplibre-gl/dist/maplibre-gl-worker.mjs'),
+    join(building, 'maplibre/maplibre-gl-worker.mjs'),
+  );
+  rmSync(built, { recursive: true, force: true });
+  renameSync(building, built);
+  writeFileSync(stamp, sources);
+}
