@@ -1,0 +1,27 @@
+import type { Units } from '../text/units.ts';
+import type { CalledTurn, Compass, Side } from './cue.ts';
+
+export type LengthUnit = Units | 'm' | 'ft';
+
+/** One language's wording. Lengths, times and places arrive already in words. */
+export interface Phrasebook {
+  length(figure: number, unit: LengthUnit): string;
+  duration(parts: { hours: number; minutes: number; seconds: number }): string;
+  pace(duration: string, units: Units): string;
+  /** `distance` is null when the turn is right here. */
+  turns(distance: string | null, turns: readonly CalledTurn[]): string;
+  whereIsCourse(distance: string, side: Side | null, compass: Compass): string;
+  onward(side: Side): string;
+  split(distance: string, time: string, pace: string): string;
+  summary(distance: string, time: string, pace: string): string;
+  tooShort(least: string): string;
+  offCourse: string;
+  joined: string;
+  backOnCourse: string;
+  reversed: string;
+  forward: string;
+  finish: string;
+  signalWeak: string;
+  signalLost: string;
+  signalBack: string;
+}

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { bestTwelveMinutesM } from './best-twelve-minutes.ts';
+import { FixGate } from './fix-gate.ts';
+import { Odometer, type Reading } from './odometer.ts';
+import { paceSampleSchema, paceSeries } from './pace-series.ts';
+import { SplitCounter, splitSchema } from './splits.ts';
+import { paceOf, type Fix, type TrackPoint } from './track.ts';
+
+export interface RunTotals {
+  distanceM: number;
+  /** Moving time. */
+  durationS: number;
+  avgPaceSPerKm: number | null;
+}
+
+/** What a run's summary shows beside its totals. */
+export const runAnalysisSchema = z.object({
+  splits: z.object({ km: z.array(splitSchema), mi: z.array(splitSchema) }),
+  paceSeries: z.array(paceSampleSchema),
+  heartRate: z.object({ avg: z.int(), max: z.int() }).nullable(),
+});
+export type RunAnalysis = z.infer<typeof runAnalysisSchema>;
+
+export interface Measurement extends RunTotals, RunAnalysis {
+  best12MinM: number | null;
+  /** The points that were measured: all of them, for a track that the recorder made. */
+  track: TrackPoint[];
+}
+
+export function totalsOf(reading: Omit<Reading, 't'>): RunTotals {
+  const distanceM = Math.round(reading.distanceM);
+  const durationS = Math.round(reading.movingS);
+  return { distanceM, durationS, avgPaceSPerKm: paceOf(distanceM, durationS) };
+}
+
+/** Measures a stored track with the recorder's own parts, so the totals are the ones that it spoke. */
+export function measureTrack(
+  points: readonly (Fix & { resumed?: boolean | null })[],
+): Measurement {
+  const stretches: Reading[][] = [];
+  const km = new SplitCounter('km');
+  const mi = new SplitCounter('mi');
+  const odometer = new Odometer((reading, startsStretch) => {
+    if (startsStretch) stretches.push([]);
+    stretches[stretches.length - 1]!.push(reading);
+    km.add(reading);
+    mi.add(reading);
+  });
+
+  const gate = new FixGate();
+  const track: TrackPoint[] = [];
+  for (const point of points) {
+    if (point.resumed) gate.interrupt();
+    for (const accepted of gate.add(point)) {
+      track.push(accepted.point);
+      odometer.add(accepted);
+    }
+  }
+  odometer.endStretch();
+
+  return {
+    ...totalsOf(odometer.settled),
+    splits: { km: km.all(), mi: mi.all() },
+    paceSeries: paceSeries(stretches.flat()),
+    heartRate: heartRateOf(track),
+    best12MinM: bestTwelveMinutesM(stretches),
+    track,
+  };
+}
+
+function heartRateOf(track: readonly TrackPoint[]): RunAnalysis['heartRate'] {
+  let sum = 0;
+  let count = 0;
+  let max = 0;
+  for (const { hr } of track) {
+    if (hr === undefined) continue;
+    sum += hr;
+    count++;
+    max = Math.max(max, hr);
+  }
+  return count > 0 ? { avg: Math.round(sum / count), max } : null;
+}

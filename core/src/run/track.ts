@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { distanceM } from '../geo/distance.ts';
+import { latSchema, lngSchema, type Point } from '../geo/point.ts';
+
+export const MIN_RUN_M = 200;
+export const MAX_RUN_MS = 24 * 3600_000;
+export const WORST_ACCURACY_M = 30;
+/** The recorder keeps about one fix a second, however many the phone sends. */
+export const MIN_FIX_INTERVAL_MS = 800;
+export const MAX_TRACK_POINTS = MAX_RUN_MS / MIN_FIX_INTERVAL_MS + 1;
+
+/** What a receiver reports. `t` is epoch milliseconds, `accuracy` metres and `hr` beats a minute. */
+export interface Fix extends Point {
+  t: number;
+  accuracy?: number | null;
+  hr?: number | null;
+}
+
+export const trackPointSchema = z.object({
+  lat: latSchema,
+  lng: lngSchema,
+  t: z.number().min(0),
+  accuracy: z.number().optional(),
+  hr: z.number().optional(),
+  /** True on the first point after a pause. */
+  resumed: z.boolean().optional(),
+});
+
+/** An accepted fix, unsmoothed. */
+export type TrackPoint = z.infer<typeof trackPointSchema>;
+
+export const metresApart = (a: Point, b: Point): number =>
+  distanceM([a.lat, a.lng], [b.lat, b.lng]);
+
+export const secondsApart = (a: { t: number }, b: { t: number }): number =>
+  (b.t - a.t) / 1000;
+
+/** Moving time over distance, or null before there is any distance to speak of. */
+export const paceOf = (distanceM: number, durationS: number): number | null =>
+  distanceM >= 10 ? Math.round((durationS * 1000) / distanceM) : null;
