@@ -79,7 +79,12 @@ export class CourseIndex {
     return wrapDegrees(lng - this.line.points[0]![1]);
   }
 
-  private piecesNear(lat: number, east: number, radiusM: number, { mPerLat, mPerLng }: Scale) {
+  private piecesNear(
+    lat: number,
+    east: number,
+    radiusM: number,
+    { mPerLat, mPerLng }: Scale,
+  ) {
     const { found, squeeze } = this;
     if (
       found.radiusM === radiusM &&
@@ -90,19 +95,32 @@ export class CourseIndex {
     const dLat = (radiusM + SPARE_M) / mPerLat;
     const dEast = (radiusM + SPARE_M) / mPerLng;
     const pieces = this.tree
-      .search((east - dEast) * squeeze, lat - dLat, (east + dEast) * squeeze, lat + dLat)
+      .search(
+        (east - dEast) * squeeze,
+        lat - dLat,
+        (east + dEast) * squeeze,
+        lat + dLat,
+      )
       .sort((a, b) => a - b);
     this.found = { lat, east, radiusM, pieces };
     return pieces;
   }
 
-  private project(piece: number, lat: number, east: number, { mPerLat, mPerLng }: Scale) {
+  private project(
+    piece: number,
+    lat: number,
+    east: number,
+    { mPerLat, mPerLng }: Scale,
+  ) {
     const { lats, easts, alongM } = this;
     const x = (east - easts[piece]!) * mPerLng;
     const y = (lat - lats[piece]!) * mPerLat;
     const dx = (easts[piece + 1]! - easts[piece]!) * mPerLng;
     const dy = (lats[piece + 1]! - lats[piece]!) * mPerLat;
-    const share = Math.max(0, Math.min(1, (x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+    const share = Math.max(
+      0,
+      Math.min(1, (x * dx + y * dy) / (dx * dx + dy * dy || 1)),
+    );
     const pass: Pass = {
       alongM: alongM[piece]! + share * (alongM[piece + 1]! - alongM[piece]!),
       offM: Math.sqrt((x - share * dx) ** 2 + (y - share * dy) ** 2),

@@ -4,7 +4,13 @@ import { pointAt } from '../geo/line.ts';
 import type { LatLng } from '../geo/point.ts';
 import type { TrackPoint } from '../run/track.ts';
 import { CourseIndex, type Pass } from './course-index.ts';
-import { compassOf, sideOf, type Cue, type Side, type WayToCourse } from './cue.ts';
+import {
+  compassOf,
+  sideOf,
+  type Cue,
+  type Side,
+  type WayToCourse,
+} from './cue.ts';
 import { Heading } from './heading.ts';
 import { Matcher, type Match } from './matcher.ts';
 import { TurnCaller, type NextTurn } from './turn-caller.ts';
@@ -95,20 +101,28 @@ export class Guide {
       this.state === 'on_course'
         ? this.watchForLeaving(nearest.offM, stepS, motion)
         : this.watchForArriving(nearest.offM, stepS, t);
-    if (this.state !== 'on_course') return this.pointToCourse(position, nearest, t);
+    if (this.state !== 'on_course')
+      return this.pointToCourse(position, nearest, t);
     this.way = null;
     if (nearest.offM > OFF_COURSE_M) return cues;
-    return [...cues, ...this.follow(Math.min(stepM / 2, 1.5 * stepS + 1), motion, t)];
+    return [
+      ...cues,
+      ...this.follow(Math.min(stepM / 2, 1.5 * stepS + 1), motion, t),
+    ];
   }
 
   /** The finish, if the run ends just short of it. */
   end(t: number): Cue[] {
-    return this.state === 'on_course' ? this.finishWithin(STOPPED_FINISH_M, t) : [];
+    return this.state === 'on_course'
+      ? this.finishWithin(STOPPED_FINISH_M, t)
+      : [];
   }
 
   isStale(cue: Cue): boolean {
     if (cue.kind === 'turn')
-      return this.state !== 'on_course' || this.turns.isPassed(cue, this.match!);
+      return (
+        this.state !== 'on_course' || this.turns.isPassed(cue, this.match!)
+      );
     if (cue.kind === 'approach' || cue.kind === 'off_course')
       return this.way === null || cue.t !== this.wayToldAt;
     return false;
@@ -132,10 +146,15 @@ export class Guide {
     };
   }
 
-  private watchForLeaving(offM: number, stepS: number, { jitterM }: Motion): Cue[] {
+  private watchForLeaving(
+    offM: number,
+    stepS: number,
+    { jitterM }: Motion,
+  ): Cue[] {
     // On a shaky track the clock starts a little early, and one stray fix does not reset it.
     const beyond = offM > OFF_COURSE_M - Math.min(8, 5 * jitterM);
-    if (this.heldForS(beyond, stepS) < OFF_COURSE_S || offM <= OFF_COURSE_M) return [];
+    if (this.heldForS(beyond, stepS) < OFF_COURSE_S || offM <= OFF_COURSE_M)
+      return [];
     this.enter(this.crossing ? 'approaching' : 'off_course');
     return [];
   }
@@ -149,7 +168,13 @@ export class Guide {
     const joined = this.state === 'approaching';
     this.crossing = joined;
     this.enter('on_course');
-    return [{ kind: joined ? 'joined' : 'back_on_course', t, onward: this.onwardSide() }];
+    return [
+      {
+        kind: joined ? 'joined' : 'back_on_course',
+        t,
+        onward: this.onwardSide(),
+      },
+    ];
   }
 
   private heldForS(contrary: boolean, stepS: number): number {
@@ -174,7 +199,13 @@ export class Guide {
     const due = t - (this.wayToldAt ?? -Infinity) >= REPEAT_MS;
     if (!due || nearest.offM <= OFF_COURSE_M) return [];
     this.wayToldAt = t;
-    return [{ kind: this.state === 'approaching' ? 'approach' : 'off_course', t, way }];
+    return [
+      {
+        kind: this.state === 'approaching' ? 'approach' : 'off_course',
+        t,
+        way,
+      },
+    ];
   }
 
   /** The way that the course runs on from where the runner is about to meet it. */
@@ -183,14 +214,20 @@ export class Guide {
     const { reversed, progressM } = this.match!;
     const at = (m: number) => pointAt(line, reversed ? line.lengthM - m : m);
     if (line.lengthM - progressM < STOPPED_FINISH_M) return null;
-    return sideOf(bearingDeg(at(progressM), at(progressM + 20)), this.heading.degrees);
+    return sideOf(
+      bearingDeg(at(progressM), at(progressM + 20)),
+      this.heading.degrees,
+    );
   }
 
   private follow(leadM: number, { moving }: Motion, t: number): Cue[] {
     const match = this.match!;
     const finish = this.finishWithin(moving ? FINISH_M : STOPPED_FINISH_M, t);
     if (finish.length > 0) return finish;
-    if (this.index.line.lengthM - match.progressM <= FINISH_M && !this.hasRunEnough(match)) {
+    if (
+      this.index.line.lengthM - match.progressM <= FINISH_M &&
+      !this.hasRunEnough(match)
+    ) {
       // The runner only followed the course to where they mean to start it.
       this.matcher.restart();
       return [];
@@ -200,16 +237,28 @@ export class Guide {
     if (Math.abs(match.coveredM) >= COMMITTED_M) {
       this.crossing = false;
       if (match.reversed !== this.toldReversed)
-        cues.push({ kind: 'direction', t, reversed: (this.toldReversed = match.reversed) });
+        cues.push({
+          kind: 'direction',
+          t,
+          reversed: (this.toldReversed = match.reversed),
+        });
     }
-    const directionKnown = match.progressM < COMMITTED_M || Math.abs(match.coveredM) >= 10;
-    return directionKnown ? [...cues, ...this.turns.call(match, leadM, t)] : cues;
+    const directionKnown =
+      match.progressM < COMMITTED_M || Math.abs(match.coveredM) >= 10;
+    return directionKnown
+      ? [...cues, ...this.turns.call(match, leadM, t)]
+      : cues;
   }
 
   private finishWithin(withinM: number, t: number): Cue[] {
     const match = this.match!;
     const remainingM = this.index.line.lengthM - match.progressM;
-    if (remainingM > withinM || match.offM > OFF_COURSE_M || !this.hasRunEnough(match)) return [];
+    if (
+      remainingM > withinM ||
+      match.offM > OFF_COURSE_M ||
+      !this.hasRunEnough(match)
+    )
+      return [];
     this.enter('finished');
     return [{ kind: 'finish', t }];
   }

@@ -38,7 +38,8 @@ const COMPASS: Record<Compass, string> = {
   nw: '북서쪽',
 };
 
-const counted = (count: number, noun: string) => (count > 0 ? [`${count}${noun}`] : []);
+const counted = (count: number, noun: string) =>
+  count > 0 ? [`${count}${noun}`] : [];
 
 // "방면으로" follows any name, where 로 and 으로 would depend on its last sound.
 const turnPhrase = ({ manoeuvre, street }: CalledTurn, isLast: boolean) =>
@@ -47,8 +48,11 @@ const turnPhrase = ({ manoeuvre, street }: CalledTurn, isLast: boolean) =>
 export const korean: Phrasebook = {
   length: (figure, unit) => `${figure}${LENGTHS[unit]}`,
   duration: ({ hours, minutes, seconds }) =>
-    [...counted(hours, '시간'), ...counted(minutes, '분'), ...counted(seconds, '초')].join(' ') ||
-    '0초',
+    [
+      ...counted(hours, '시간'),
+      ...counted(minutes, '분'),
+      ...counted(seconds, '초'),
+    ].join(' ') || '0초',
   pace: (duration, units) => `${LENGTHS[units]}당 ${duration}`,
   turns: (distance, turns) =>
     `${distance ? `${distance} 앞에서` : '지금'} ${turns

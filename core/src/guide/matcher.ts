@@ -64,26 +64,40 @@ export class Matcher {
       const floor = best.cost;
       for (const reading of readings)
         reading.cost += (reading === best ? 0 : RIVAL_COST * STEP_M) - floor;
-      this.readings = readings.sort((a, b) => a.cost - b.cost).slice(0, MOST_READINGS);
+      this.readings = readings
+        .sort((a, b) => a.cost - b.cost)
+        .slice(0, MOST_READINGS);
       this.keptAt = position;
     }
     return best;
   }
 
-  private extend(reversed: boolean, progressM: number, offM: number, movedM: number): Match {
+  private extend(
+    reversed: boolean,
+    progressM: number,
+    offM: number,
+    movedM: number,
+  ): Match {
     let cost = this.keptAt ? Infinity : this.joinCost(reversed, progressM);
     let coveredM = 0;
     for (const from of this.readings) {
       const turned = from.reversed !== reversed;
-      const gainM = progressM - (turned ? this.lengthM - from.progressM : from.progressM);
+      const gainM =
+        progressM - (turned ? this.lengthM - from.progressM : from.progressM);
       const unexplainedM = Math.abs(gainM - movedM);
       // Of two places to skip to, the nearer is likelier.
       const leapCost =
-        (gainM > 0 ? SKIP_COST : FALL_BACK_COST) + 4 * Math.log1p(unexplainedM / 100);
-      const total = from.cost + Math.min(unexplainedM, leapCost) + (turned ? TURN_BACK_COST : 0);
+        (gainM > 0 ? SKIP_COST : FALL_BACK_COST) +
+        4 * Math.log1p(unexplainedM / 100);
+      const total =
+        from.cost +
+        Math.min(unexplainedM, leapCost) +
+        (turned ? TURN_BACK_COST : 0);
       if (total >= cost) continue;
       cost = total;
-      coveredM = (turned ? -from.coveredM : from.coveredM) + (unexplainedM < leapCost ? gainM : 0);
+      coveredM =
+        (turned ? -from.coveredM : from.coveredM) +
+        (unexplainedM < leapCost ? gainM : 0);
     }
     const strayCost = Math.max(0, offM - FREE_OFFSET_M) / 25 + offM / 300;
     cost += strayCost * Math.min(movedM, 3 * STEP_M);

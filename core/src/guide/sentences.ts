@@ -8,7 +8,12 @@ import {
   type Language,
   type Units,
 } from '../text/units.ts';
-import type { Cue, WayToCourse } from './cue.ts';
+import {
+  CUE_AHEAD_M,
+  type CalledTurn,
+  type Cue,
+  type WayToCourse,
+} from './cue.ts';
 import { english } from './english.ts';
 import { korean } from './korean.ts';
 import type { Phrasebook } from './phrasebook.ts';
@@ -31,7 +36,10 @@ export function cueSentence(cue: Cue, { language, units }: Voice): string {
 
   switch (cue.kind) {
     case 'turn':
-      return say.turns(cue.inM < HERE_M ? null : turnLength(say, cue.inM, units), cue.turns);
+      return say.turns(
+        cue.inM < HERE_M ? null : turnLength(say, cue.inM, units),
+        cue.turns,
+      );
     case 'approach':
       return where(cue.way);
     case 'off_course':
@@ -68,7 +76,15 @@ export function cueSentence(cue: Cue, { language, units }: Voice): string {
   }
 }
 
-const roundTo = (value: number, step: number) => Math.round(value / step) * step;
+/** What the voice says of one turn, called on time. */
+export const turnSentence = (turn: CalledTurn, voice: Voice): string =>
+  cueSentence(
+    { kind: 'turn', t: 0, inM: CUE_AHEAD_M, reversed: false, turns: [turn] },
+    voice,
+  );
+
+const roundTo = (value: number, step: number) =>
+  Math.round(value / step) * step;
 
 /** In steps wide enough that a cue on time always says 30 metres or 100 feet. */
 const turnLength = (say: Phrasebook, metres: number, units: Units): string =>

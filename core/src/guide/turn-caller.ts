@@ -1,9 +1,8 @@
 import type { Turn } from '../course/turn.ts';
 import type { CourseIndex } from './course-index.ts';
-import { callTurn, type CalledTurn, type Cue } from './cue.ts';
+import { CUE_AHEAD_M, callTurn, type CalledTurn, type Cue } from './cue.ts';
 import type { Match } from './matcher.ts';
 
-export const CUE_AHEAD_M = 30;
 /** Turns within this far of the first share its sentence. */
 const CLOSE_TURNS_M = 40;
 const MOST_TURNS_A_CUE = 3;
@@ -44,7 +43,10 @@ export class TurnCaller {
     const turns = reversed ? this.backward : this.forward;
     const next = turns[firstBeyond(turns, progressM)];
     if (!next) return null;
-    return { ...callTurn(next.turn, reversed), inM: Math.round(next.atM - progressM) };
+    return {
+      ...callTurn(next.turn, reversed),
+      inM: Math.round(next.atM - progressM),
+    };
   }
 
   /** `leadM` is half the way to the next fix, which centres the cue on its 30 m. */
@@ -74,14 +76,20 @@ export class TurnCaller {
     return [cue];
   }
 
-  isPassed(cue: Cue & { kind: 'turn' }, { reversed, progressM }: Progress): boolean {
+  isPassed(
+    cue: Cue & { kind: 'turn' },
+    { reversed, progressM }: Progress,
+  ): boolean {
     const atM = this.calledAtM.get(cue) ?? Infinity;
     return cue.reversed !== reversed || progressM > atM - TOO_LATE_M;
   }
 }
 
 /** Another program's idea of a kilometre may differ a little from ours, so a turn's place outranks its distance. */
-function placeOnLine({ lat, lng, distFromStartM }: Turn, index: CourseIndex): number {
+function placeOnLine(
+  { lat, lng, distFromStartM }: Turn,
+  index: CourseIndex,
+): number {
   let atM = distFromStartM;
   let leastErrorM = 20 + distFromStartM / 100;
   for (const { alongM } of index.passesNear([lat, lng], 10)) {

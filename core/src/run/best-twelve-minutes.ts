@@ -10,7 +10,9 @@ const SHORTEST_GAP_MS = 15_000;
  * The most ground covered in 720 seconds on end, or null. `stretches` are the
  * parts of a run between its pauses; a signal gap parts them further.
  */
-export function bestTwelveMinutesM(stretches: readonly Reading[][]): number | null {
+export function bestTwelveMinutesM(
+  stretches: readonly Reading[][],
+): number | null {
   const gapMs = Math.max(SHORTEST_GAP_MS, 3 * usualIntervalMs(stretches));
   let bestM = 0;
   const consider = (coveredM: number) => {
@@ -27,11 +29,16 @@ export function bestTwelveMinutesM(stretches: readonly Reading[][]): number | nu
       // The best window starts or ends on a reading, so both kinds are tried.
       for (; readings[first]!.t + WINDOW_MS <= now.t; first++) {
         const start = readings[first]!;
-        consider(distanceAt(before, now, start.t + WINDOW_MS) - start.distanceM);
+        consider(
+          distanceAt(before, now, start.t + WINDOW_MS) - start.distanceM,
+        );
       }
       const outside = readings[first - 1];
       if (outside && readings[first]!.t - outside.t <= gapMs)
-        consider(now.distanceM - distanceAt(outside, readings[first]!, now.t - WINDOW_MS));
+        consider(
+          now.distanceM -
+            distanceAt(outside, readings[first]!, now.t - WINDOW_MS),
+        );
     }
   }
   return bestM >= LEAST_M ? bestM : null;

@@ -4,7 +4,7 @@ import { FixGate } from './fix-gate.ts';
 import { Odometer, type Reading } from './odometer.ts';
 import { paceSampleSchema, paceSeries } from './pace-series.ts';
 import { SplitCounter, splitSchema } from './splits.ts';
-import { paceOf, type Fix, type TrackPoint } from './track.ts';
+import { paceOf, type RecordedFix, type TrackPoint } from './track.ts';
 
 export interface RunTotals {
   distanceM: number;
@@ -34,9 +34,7 @@ export function totalsOf(reading: Omit<Reading, 't'>): RunTotals {
 }
 
 /** Measures a stored track with the recorder's own parts, so the totals are the ones that it spoke. */
-export function measureTrack(
-  points: readonly (Fix & { resumed?: boolean | null })[],
-): Measurement {
+export function measureTrack(points: readonly RecordedFix[]): Measurement {
   const stretches: Reading[][] = [];
   const km = new SplitCounter('km');
   const mi = new SplitCounter('mi');

@@ -29,7 +29,10 @@ export class Odometer {
   private doubtM = 0;
   private summedM = 0;
   private cruiseMPerS = 2;
-  private readonly onSettled: (reading: Reading, startsStretch: boolean) => void;
+  private readonly onSettled: (
+    reading: Reading,
+    startsStretch: boolean,
+  ) => void;
 
   constructor(onSettled: (reading: Reading, startsStretch: boolean) => void) {
     this.onSettled = onSettled;
@@ -79,7 +82,11 @@ export class Odometer {
 
     const proved = this.doubtM > this.proofM(jitterM);
     if (proved) this.moving = !this.moving;
-    if (proved || this.doubtM <= 0 || this.doubted.length >= MOST_DOUBTED_STRIDES)
+    if (
+      proved ||
+      this.doubtM <= 0 ||
+      this.doubted.length >= MOST_DOUBTED_STRIDES
+    )
       this.settleDoubted();
   }
 
@@ -95,7 +102,11 @@ export class Odometer {
     if (this.moving) this.settle(t, lengthM, seconds);
     else if (lengthM < TRAVELLED_M) this.settle(t, 0, 0);
     else
-      this.settle(t, lengthM, lengthM / Math.max(this.cruiseMPerS, WALKING_M_PER_S));
+      this.settle(
+        t,
+        lengthM,
+        lengthM / Math.max(this.cruiseMPerS, WALKING_M_PER_S),
+      );
   }
 
   private settleDoubted(): void {

@@ -1,6 +1,6 @@
 import type { Cue } from '../guide/cue.ts';
 
-const SILENCE_MS = 20_000;
+export const SILENCE_MS = 20_000;
 const RECOVERY_MS = 3000;
 
 /** `searching` lasts until the first good fix; `weak` means that only poor ones arrive. */

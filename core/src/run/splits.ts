@@ -41,7 +41,11 @@ export class SplitCounter {
         previous.movingS + share * (reading.movingS - previous.movingS),
       );
       const durationS = atS - this.elapsedS;
-      full.push({ distanceM: unitM, durationS, paceSPerKm: paceOf(unitM, durationS)! });
+      full.push({
+        distanceM: unitM,
+        durationS,
+        paceSPerKm: paceOf(unitM, durationS)!,
+      });
       this.elapsedS = atS;
     }
   }

@@ -132,7 +132,10 @@ export class StrideMeter {
       lengthM = trueSquared > alongM * alongM ? Math.sqrt(trueSquared) : alongM;
       headwayM =
         noiseM > 0.1
-          ? Math.min(lengthM, (3 * chordM * seconds) / secondsApart(back, ahead) + noiseM)
+          ? Math.min(
+              lengthM,
+              (3 * chordM * seconds) / secondsApart(back, ahead) + noiseM,
+            )
           : lengthM;
     }
     this.onStride({ t: to.t, seconds, lengthM, headwayM, jitterM });

@@ -26,6 +26,14 @@ export const trackPointSchema = z.object({
   resumed: z.boolean().optional(),
 });
 
+/** A point from outside, where an unknown may also be null. */
+export const recordedFixSchema = trackPointSchema.extend({
+  accuracy: z.number().nullish(),
+  hr: z.number().nullish(),
+  resumed: z.boolean().nullish(),
+});
+export type RecordedFix = z.infer<typeof recordedFixSchema>;
+
 /** An accepted fix, unsmoothed. */
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 

@@ -60,7 +60,10 @@ export class RunTracker {
   private readonly gate = new FixGate();
   private readonly watch = new SignalWatch();
   private readonly pace = new CurrentPace();
-  private readonly splits = { km: new SplitCounter('km'), mi: new SplitCounter('mi') };
+  private readonly splits = {
+    km: new SplitCounter('km'),
+    mi: new SplitCounter('mi'),
+  };
   private readonly splitsSeen = { km: 0, mi: 0 };
   private readonly odometer = new Odometer(reading => {
     this.pace.add(reading);
@@ -75,7 +78,12 @@ export class RunTracker {
   private position: Point | null = null;
   private restored: boolean;
 
-  constructor({ course, startedAt, splitUnits = 'km', track = [] }: TrackerOptions = {}) {
+  constructor({
+    course,
+    startedAt,
+    splitUnits = 'km',
+    track = [],
+  }: TrackerOptions = {}) {
     this.guide = course ? new Guide(course) : null;
     this.startedAt = startedAt;
     this.splitUnits = splitUnits;
@@ -134,8 +142,10 @@ export class RunTracker {
   snapshot(): RunSnapshot {
     const { status, last, lastWithHr } = this;
     const { signal } = this.watch;
-    const moving = status === 'recording' && signal === 'good' && this.odometer.moving;
-    const hrIsFresh = last && lastWithHr && last.t - lastWithHr.t <= HEART_RATE_LASTS_MS;
+    const moving =
+      status === 'recording' && signal === 'good' && this.odometer.moving;
+    const hrIsFresh =
+      last && lastWithHr && last.t - lastWithHr.t <= HEART_RATE_LASTS_MS;
     return {
       ...totalsOf(this.shown),
       status,

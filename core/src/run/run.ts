@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import type { RunTotals } from './measure-track.ts';
+import { MAX_TRACK_POINTS, recordedFixSchema } from './track.ts';
+
+export const RUN_SOURCES = ['phone', 'watch'] as const;
+
+/** Why a saved run earns no XP, ranking points or fitness estimate. */
+export const UNCOUNTED_REASONS = ['overlap', 'too_fast'] as const;
+export type UncountedReason = (typeof UNCOUNTED_REASONS)[number];
+
+export const FASTEST_KM_PER_H = 25;
+
+export const isTooFast = ({ distanceM, durationS }: RunTotals): boolean =>
+  distanceM * 3.6 > FASTEST_KM_PER_H * durationS;
+
+/** The body of `POST /runs`. */
+export const runInputSchema = z.object({
+  id: z.uuid().optional(),
+  startedAt: z.iso.datetime({ offset: true }),
+  endedAt: z.iso.datetime({ offset: true }),
+  source: z.enum(RUN_SOURCES),
+  courseId: z.uuid().nullish(),
+  flashRunId: z.uuid().nullish(),
+  track: z.array(recordedFixSchema).max(MAX_TRACK_POINTS),
+});
+export type RunInput = z.infer<typeof runInputSchema>;
