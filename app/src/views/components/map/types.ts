@@ -33,6 +33,8 @@ export type MarkerKind =
   | 'view'
   | 'station'
   | 'meeting'
+  | 'place'
+  | 'home'
   | 'handle'
   | 'distance'
   | 'me';
@@ -90,6 +92,8 @@ export interface RouteMapProps {
    * server's path data. On for interactive maps that follow nobody.
    */
   offerPaths?: boolean;
+  /** Adds a "my location" button to the map's own. */
+  onLocate?: () => void;
   /** The map fills its parent unless this gives it a height. */
   style?: StyleProp<ViewStyle>;
   /** Controls laid over the map. Its own buttons take the right edge's top. */

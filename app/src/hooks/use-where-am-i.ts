@@ -1,0 +1,50 @@
+import type { LatLng } from '@route-crew/core/geo/point';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findWhereabouts, type Whereabouts } from '~/lib/map/whereabouts';
+import { useConfirm } from './use-choice';
+
+interface Options {
+  /** Why this screen wants a position: shown before the system's prompt. */
+  reason: string;
+  /** Looks at once, if that takes no prompt. */
+  eager?: boolean;
+}
+
+/** The user's position, once. `whereabouts` is undefined until the first look ends. */
+export function useWhereAmI({ reason, eager = false }: Options) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const [whereabouts, setWhereabouts] = useState<Whereabouts>();
+  const [isLocating, setIsLocating] = useState(false);
+
+  useEffect(() => {
+    if (eager) void findWhereabouts(false).then(setWhereabouts);
+  }, [eager]);
+
+  /** Pass `reasonShown` when the reason is on the screen already. */
+  const locate = async ({
+    reasonShown = false,
+  } = {}): Promise<LatLng | null> => {
+    setIsLocating(true);
+    let found = await findWhereabouts(reasonShown);
+    const mayAsk =
+      !reasonShown && (found.status === 'unasked' || found.status === 'denied');
+    if (
+      mayAsk &&
+      (await confirm({
+        title: t('Use your location?'),
+        message: reason,
+        label: t('Continue'),
+        cancelLabel: t('Not now'),
+      }))
+    ) {
+      found = await findWhereabouts(true);
+    }
+    setWhereabouts(found);
+    setIsLocating(false);
+    return found.at ?? null;
+  };
+
+  return { whereabouts, isLocating, locate };
+}

@@ -1,0 +1,89 @@
+import type { Bounds } from '@route-crew/core/geo/bounds';
+import { wrapDegrees, type LatLng } from '@route-crew/core/geo/point';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Where a north-up Web Mercator map looks. */
+export interface Look {
+  centre: LatLng;
+  zoom: number;
+}
+
+export type Pixel = [x: number, y: number];
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 19;
+const MAX_FIT_ZOOM = 16.5;
+const MAX_LAT = 85.05;
+const EQUATOR_M = 40075016.7;
+const RADIANS = Math.PI / 180;
+
+const clamp = (value: number, low: number, high: number) =>
+  Math.min(high, Math.max(low, value));
+
+export const clampZoom = (zoom: number) => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
+
+const worldSize = (zoom: number) => 512 * 2 ** zoom;
+
+/** The share of the world's height that lies south of the equator, down to `lat`. */
+const southing = (lat: number) =>
+  -Math.asinh(Math.tan(clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS)) /
+  (2 * Math.PI);
+
+const latAt = (share: number) =>
+  clamp(
+    Math.atan(Math.sinh(-share * 2 * Math.PI)) / RADIANS,
+    -MAX_LAT,
+    MAX_LAT,
+  );
+
+export const metresPerPixel = ({ centre, zoom }: Look) =>
+  (EQUATOR_M * Math.cos(clamp(centre[0], -MAX_LAT, MAX_LAT) * RADIANS)) /
+  worldSize(zoom);
+
+export function projector({ centre, zoom }: Look, { width, height }: Size) {
+  const world = worldSize(zoom);
+  const centreY = southing(centre[0]);
+  return {
+    toPixel: ([lat, lng]: LatLng): Pixel => [
+      width / 2 + (wrapDegrees(lng - centre[1]) / 360) * world,
+      height / 2 + (southing(lat) - centreY) * world,
+    ],
+    toLatLng: ([x, y]: Pixel): LatLng => [
+      latAt(centreY + (y - height / 2) / world),
+      wrapDegrees(centre[1] + ((x - width / 2) / world) * 360),
+    ],
+  };
+}
+
+export function visibleBounds(look: Look, size: Size): Bounds {
+  const { toLatLng } = projector(look, size);
+  const [north, west] = toLatLng([0, 0]);
+  const [south, east] = toLatLng([size.width, size.height]);
+  return size.width >= worldSize(look.zoom)
+    ? { west: -180, south, east: 180, north }
+    : { west, south, east, north };
+}
+
+/** The closest look that shows `bounds`, with room for the pins at its edges. */
+export function fitLook(
+  { west, south, east, north }: Bounds,
+  { width, height }: Size,
+): Look {
+  const spanLng = east >= west ? east - west : east - west + 360;
+  const room = (side: number) => Math.max(side - 96, side / 2);
+  const world = Math.min(
+    room(width) / (spanLng / 360),
+    room(height) / (southing(south) - southing(north)),
+  );
+  return {
+    centre: [
+      latAt((southing(south) + southing(north)) / 2),
+      wrapDegrees(west + spanLng / 2),
+    ],
+    zoom: clamp(Math.log2(world / 512), MIN_ZOOM, MAX_FIT_ZOOM),
+  };
+}

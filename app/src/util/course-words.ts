@@ -1,0 +1,25 @@
+import type { Surface } from '@route-crew/core/course/course';
+import type { SpotKind } from '@route-crew/core/course/spot';
+import type { TFunction } from 'i18next';
+
+export const surfaceName = (surface: Surface, t: TFunction): string =>
+  ({
+    paved: t('Paved'),
+    trail: t('Trail'),
+    track: t('Track'),
+    mixed: t('Mixed'),
+  })[surface];
+
+export const spotKindName = (kind: SpotKind, t: TFunction): string =>
+  ({
+    water: t('Water'),
+    toilet: t('Toilet'),
+    locker: t('Locker'),
+    view: t('Viewpoint'),
+  })[kind];
+
+/** A spot with no name goes by its kind. */
+export const spotName = (
+  { kind, name }: { kind: SpotKind; name: string },
+  t: TFunction,
+): string => name || spotKindName(kind, t);

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { clampZoom, projector, type Look } from '~/lib/map/projection';
+import { MARKER_SIZE } from '../marker-face';
+import { useMapPalette } from '../palette';
+import type { SurfaceProps } from '../surface';
+import { LINE_KINDS } from '../types';
+import { PlainLine } from './line';
+import { PlainMarker } from './marker';
+import { useDrag, type Drag } from './use-drag';
+
+/** Lines and markers on bare ground, for when there are no tiles to be had. */
+export function PlainMap(props: SurfaceProps) {
+  const { label, size, lines, markers, interactive } = props;
+  const palette = useMapPalette();
+
+  const dragged = ({ dx, dy, scale }: Drag): Look => {
+    const zoom = clampZoom(props.look.zoom + Math.log2(scale));
+    const { toLatLng } = projector({ ...props.look, zoom }, size);
+    const centre = toLatLng([size.width / 2 - dx, size.height / 2 - dy]);
+    return { centre, zoom };
+  };
+  const { drag, handlers } = useDrag({
+    onTap: pixel => props.onPress(projector(props.look, size).toLatLng(pixel)),
+    onStart: props.onGestureStart,
+    onEnd: total => props.onGestureEnd(dragged(total)),
+  });
+  const look = drag ? dragged(drag) : props.look;
+  const { toPixel, toLatLng } = projector(look, size);
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, { backgroundColor: palette.ground }]}
+    >
+      <Svg {...size}>
+        {LINE_KINDS.flatMap(kind =>
+          lines.filter(line => line.kind === kind),
+        ).map(({ id, ...line }) => (
+          <PlainLine key={id} {...line} look={look} size={size} />
+        ))}
+      </Svg>
+      <View
+        accessible
+        role="region"
+        aria-label={label}
+        style={StyleSheet.absoluteFill}
+        {...(interactive && handlers)}
+      />
+      {markers.map(marker => {
+        const pixel = toPixel(marker.at);
+        const inView =
+          Math.abs(pixel[0] - size.width / 2) < size.width / 2 + MARKER_SIZE &&
+          Math.abs(pixel[1] - size.height / 2) < size.height / 2 + MARKER_SIZE;
+        return (
+          inView && (
+            <PlainMarker key={marker.id} {...{ marker, pixel, toLatLng }} />
+          )
+        );
+      })}
+    </View>
+  );
+}

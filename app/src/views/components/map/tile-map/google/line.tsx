@@ -1,0 +1,42 @@
+import { memo, useMemo } from 'react';
+import { PixelRatio, Platform } from 'react-native';
+import { Polyline } from 'react-native-maps';
+import { strokeOf, useMapPalette } from '../../palette';
+import { LINE_KINDS, type MapLine } from '../../types';
+import { toCoordinate } from './coordinate';
+
+type Props = Pick<MapLine, 'kind' | 'points'> & { metresPerPoint: number };
+
+export const GoogleLine = memo(function GoogleLine({
+  kind,
+  points,
+  metresPerPoint,
+}: Props) {
+  const palette = useMapPalette();
+  const coordinates = useMemo(() => points.map(toCoordinate), [points]);
+  if (coordinates.length < 2) return null;
+  const { colour, width, edgeWidth, dash } = strokeOf(kind, palette);
+  const zIndex = LINE_KINDS.indexOf(kind) * 2;
+  // Google measures dashes in metres on iOS and in device pixels on Android.
+  const dashUnit = Platform.OS === 'ios' ? metresPerPoint : PixelRatio.get();
+  return (
+    <>
+      {edgeWidth > 0 && (
+        <Polyline
+          coordinates={coordinates}
+          strokeColor={palette.routeEdge}
+          strokeWidth={edgeWidth}
+          zIndex={zIndex}
+        />
+      )}
+      <Polyline
+        coordinates={coordinates}
+        strokeColor={colour}
+        strokeWidth={width}
+        lineCap={dash ? 'butt' : 'round'}
+        lineDashPattern={dash?.map(length => length * dashUnit)}
+        zIndex={zIndex + 1}
+      />
+    </>
+  );
+});

@@ -1,0 +1,116 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import { useOnline } from '~/hooks/use-online';
+import { arrowsAlong } from '~/lib/map/along-line';
+import { MAX_ZOOM, metresPerPixel, MIN_ZOOM } from '~/lib/map/projection';
+import { strokeOf, useMapPalette } from '../../palette';
+import type { TileMapProps } from '../../surface';
+import { fromCoordinate, toCamera, ZOOM_OFFSET } from './coordinate';
+import { GoogleLine } from './line';
+import { GoogleArrow, GoogleMarker } from './marker';
+
+/** Google reports no tile errors, so tiles this late count as failed. */
+const TILES_DUE_MS = 10_000;
+
+export function GoogleMap(props: TileMapProps) {
+  const { goal, look, size, lines, markers, interactive, onStatus } = props;
+  const palette = useMapPalette();
+  const map = useRef<MapView>(null);
+  const [firstCamera] = useState(() => toCamera(look));
+  const [ready, setReady] = useState(false);
+  const [loaded, setLoaded] = useState(false);
+  const [late, setLate] = useState(false);
+  const offline = !useOnline();
+
+  useEffect(() => {
+    const timer = setTimeout(setLate, TILES_DUE_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+
+  useEffect(() => {
+    if (loaded) onStatus(offline ? 'patchy' : 'ready');
+    else if (late || offline) onStatus('unavailable');
+    else onStatus(ready ? 'ready' : 'starting');
+  }, [ready, loaded, late, offline, onStatus]);
+
+  useEffect(() => {
+    if (!ready) return;
+    if (goal.animated) map.current?.animateCamera(toCamera(goal));
+    else map.current?.setCamera(toCamera(goal));
+  }, [goal, ready]);
+
+  const reportRest = async () => {
+    // The promise is refused when the map has just been unmounted.
+    const camera = await map.current?.getCamera().catch(() => undefined);
+    if (camera?.zoom === undefined) return;
+    props.onGestureEnd({
+      centre: fromCoordinate(camera.center),
+      zoom: camera.zoom - ZOOM_OFFSET,
+    });
+  };
+
+  return (
+    <MapView
+      ref={map}
+      provider={PROVIDER_GOOGLE}
+      accessibilityLabel={props.label}
+      style={StyleSheet.absoluteFill}
+      initialCamera={firstCamera}
+      userInterfaceStyle={palette.dark ? 'dark' : 'light'}
+      minZoomLevel={MIN_ZOOM + ZOOM_OFFSET}
+      maxZoomLevel={MAX_ZOOM + ZOOM_OFFSET}
+      scrollEnabled={interactive}
+      zoomEnabled={interactive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      zoomControlEnabled={false}
+      showsIndoors={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setReady(true)}
+      onMapLoaded={() => setLoaded(true)}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action === 'marker-press') return;
+        props.onPress(fromCoordinate(nativeEvent.coordinate));
+      }}
+      onPoiClick={({ nativeEvent }) =>
+        props.onPress(fromCoordinate(nativeEvent.coordinate))
+      }
+      onRegionChangeStart={(_, { isGesture }) => {
+        if (isGesture) props.onGestureStart();
+      }}
+      onRegionChangeComplete={(_, { isGesture }) => {
+        if (isGesture) void reportRest();
+      }}
+    >
+      {lines.map(({ id, kind, points }) => (
+        <GoogleLine
+          key={id}
+          kind={kind}
+          points={points}
+          metresPerPoint={kind === 'straight' ? metresPerPixel(look) : 0}
+        />
+      ))}
+      {lines
+        .filter(line => line.arrows)
+        .flatMap(({ id, kind, points }) =>
+          arrowsAlong(points, look, size).map((arrow, i) => (
+            <GoogleArrow
+              key={`${id} ${i}`}
+              arrow={arrow}
+              colour={strokeOf(kind, palette).colour}
+              onMapPress={props.onPress}
+            />
+          )),
+        )}
+      {markers.map(marker => (
+        <GoogleMarker
+          key={marker.id}
+          marker={marker}
+          onMapPress={props.onPress}
+        />
+      ))}
+    </MapView>
+  );
+}

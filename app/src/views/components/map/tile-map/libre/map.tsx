@@ -1,0 +1,114 @@
+import { Map, setWorkerUrl } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { MAX_ZOOM, MIN_ZOOM, type Look } from '~/lib/map/projection';
+import { serverUrl } from '~/lib/server-url';
+import { strokeOf, useMapPalette } from '../../palette';
+import type { TileMapProps } from '../../surface';
+import { LINE_KINDS } from '../../types';
+import { ARROW_PIXEL_RATIO, arrowImage } from './arrow-image';
+import { LibreLine } from './line';
+import { LibreMarker } from './marker';
+import { mapStyle, PATHS_SOURCE } from './style';
+
+// Metro does not bundle the worker, so the web build copies it here.
+setWorkerUrl('/app/maplibre/maplibre-gl-worker.mjs');
+
+const cameraOf = ({ centre: [lat, lng], zoom }: Look) => ({
+  center: { lat, lng },
+  zoom,
+});
+
+function lookOf(map: Map): Look {
+  const { lat, lng } = map.getCenter().wrap();
+  return { centre: [lat, lng], zoom: map.getZoom() };
+}
+
+export function LibreMap(props: TileMapProps) {
+  const { goal, label, lines, markers, interactive, onStatus } = props;
+  const palette = useMapPalette();
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<Map>();
+
+  const firstCamera = useEffectEvent(() => cameraOf(props.look));
+  const press = useEffectEvent(props.onPress);
+  const grab = useEffectEvent(props.onGestureStart);
+  const release = useEffectEvent(props.onGestureEnd);
+
+  useEffect(() => {
+    // Without WebGL this throws, and RouteMap's boundary shows the plain picture.
+    const created = new Map({
+      container: container.current!,
+      style: mapStyle(palette, `${serverUrl}/paths/tiles/{z}/{x}/{y}`),
+      ...firstCamera(),
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      interactive,
+      attributionControl: false,
+      boxZoom: false,
+      dragRotate: false,
+      touchPitch: false,
+      clickTolerance: 5,
+      fadeDuration: 100,
+    });
+    created.touchZoomRotate.disableRotation();
+    created.keyboard.disableRotation();
+
+    created.once('style.load', () => {
+      for (const kind of LINE_KINDS) {
+        created.addImage(kind, arrowImage(strokeOf(kind, palette).colour), {
+          pixelRatio: ARROW_PIXEL_RATIO,
+        });
+      }
+      setMap(created);
+      onStatus('ready');
+    });
+    created.on('error', event => {
+      const fromTiles = 'sourceId' in event && event.sourceId === PATHS_SOURCE;
+      onStatus(fromTiles ? 'patchy' : 'unavailable');
+    });
+    created.on('webglcontextlost', () => onStatus('unavailable'));
+    created.on('click', ({ lngLat, originalEvent }) => {
+      if (originalEvent.target !== created.getCanvas()) return;
+      press([lngLat.lat, lngLat.wrap().lng]);
+    });
+
+    let held = false;
+    created.on('movestart', ({ originalEvent }) => {
+      held = !!originalEvent;
+      if (held) grab();
+    });
+    created.on('moveend', () => {
+      if (held) release(lookOf(created));
+      held = false;
+    });
+
+    return () => {
+      setMap(undefined);
+      created.remove();
+    };
+  }, [palette, interactive, onStatus]);
+
+  useEffect(() => {
+    if (!map) return;
+    const near = map.getBounds().contains(cameraOf(goal).center);
+    if (goal.animated && near) map.easeTo({ ...cameraOf(goal), duration: 350 });
+    else map.jumpTo(cameraOf(goal));
+  }, [map, goal]);
+
+  useEffect(
+    () => map?.getCanvas().setAttribute('aria-label', label),
+    [map, label],
+  );
+
+  return (
+    <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }}>
+      {map &&
+        lines.map(line => <LibreLine key={line.id} map={map} line={line} />)}
+      {map &&
+        markers.map(marker => (
+          <LibreMarker key={marker.id} map={map} marker={marker} />
+        ))}
+    </div>
+  );
+}
