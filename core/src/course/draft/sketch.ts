@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { latLngSchema, type LatLng } from '../../geo/point.ts';
+import { COURSE_SOURCES } from '../course.ts';
+import { spotInputSchema } from '../spot.ts';
+
+export const STRAIGHT_REASONS = [
+  'chosen',
+  'no_path',
+  'outside_data',
+  'no_route',
+  'too_far',
+] as const;
+export type StraightReason = (typeof STRAIGHT_REASONS)[number];
+
+/** One for each point of the leg. */
+const heightsSchema = z.array(z.number().nullable()).nullable();
+export type Heights = z.infer<typeof heightsSchema>;
+
+const legSchema = z.discriminatedUnion('kind', [
+  // Waits for the paths between its two taps.
+  z.object({ kind: z.literal('pending') }),
+  z.object({
+    kind: z.literal('straight'),
+    reason: z.enum(STRAIGHT_REASONS),
+    heights: heightsSchema,
+  }),
+  // A `fixed` leg came from a file, and is never snapped unasked.
+  z.object({
+    kind: z.enum(['snapped', 'fixed']),
+    points: z.array(latLngSchema).min(2),
+    heights: heightsSchema,
+  }),
+]);
+export type Leg = z.infer<typeof legSchema>;
+
+const spotSchema = spotInputSchema.required({ id: true });
+export type SketchSpot = z.infer<typeof spotSchema>;
+
+/** What the author has put on the map. Leg `i` runs from tap `i` to tap `i + 1`. Never changed in place. */
+export const sketchSchema = z
+  .object({
+    taps: z.array(latLngSchema),
+    legs: z.array(legSchema),
+    spots: z.array(spotSchema),
+    source: z.enum(COURSE_SOURCES),
+    /** The title that an imported file suggests. */
+    name: z.string(),
+  })
+  .refine(({ taps, legs }) => legs.length === Math.max(0, taps.length - 1));
+export type Sketch = z.infer<typeof sketchSchema>;
+
+export const EMPTY_SKETCH: Sketch = {
+  taps: [],
+  legs: [],
+  spots: [],
+  source: 'drawn',
+  name: '',
+};
+
+export const PENDING: Leg = { kind: 'pending' };
+export const STRAIGHT: Leg = {
+  kind: 'straight',
+  reason: 'chosen',
+  heights: null,
+};
+
+export const samePoint = (a: LatLng, b: LatLng): boolean =>
+  a[0] === b[0] && a[1] === b[1];
+
+export const isLoop = ({ taps }: Sketch): boolean =>
+  taps.length > 2 && samePoint(taps[0]!, taps.at(-1)!);
+
+export const isChosenStraight = (leg: Leg | undefined): boolean =>
+  leg?.kind === 'straight' && leg.reason === 'chosen';
+
+export function reverseLeg(leg: Leg): Leg {
+  if (leg.kind === 'pending') return leg;
+  const heights = leg.heights && [...leg.heights].reverse();
+  return leg.kind === 'straight'
+    ? { ...leg, heights }
+    : { ...leg, heights, points: [...leg.points].reverse() };
+}
