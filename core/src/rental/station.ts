@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { latSchema, lngSchema } from '../geo/point.ts';
+import { userText } from '../text/user-text.ts';
+import { openingHoursSchema } from './hours.ts';
+import { sizeMmSchema } from './shoe-size.ts';
+import { timeZoneSchema } from './wall-clock.ts';
+
+export const MAX_PAIRS = 100_000;
+export const MAX_LOCKERS = 100_000;
+export const pairsSchema = z.int().min(0).max(MAX_PAIRS);
+
+/** In whole units of the currency. Null is "ask at the counter", and 0 is no charge. */
+const amountSchema = z.number().min(0).max(1e8).nullable().default(null);
+
+export const pricesSchema = z.object({
+  currency: z.string().regex(/^[A-Z]{3}$/, 'Give a currency code, such as KRW'),
+  shoes: amountSchema,
+  luggage: amountSchema,
+});
+export type Prices = z.infer<typeof pricesSchema>;
+
+const fields = z.object({
+  name: userText(1, 80),
+  lat: latSchema,
+  lng: lngSchema,
+  timeZone: timeZoneSchema,
+  lockerSlots: z.int().min(0).max(MAX_LOCKERS),
+  shoes: z
+    .array(z.object({ sizeMm: sizeMmSchema, pairs: pairsSchema }))
+    .max(41)
+    .refine(
+      shoes => new Set(shoes.map(({ sizeMm }) => sizeMm)).size === shoes.length,
+      'List each size once',
+    ),
+  openingHours: openingHoursSchema,
+  prices: pricesSchema.nullish(),
+  address: userText(1, 200).nullish(),
+  phone: userText(3, 30).nullish(),
+});
+
+export const newStationSchema = fields.extend({ id: z.uuid().optional() });
+export type NewStation = z.infer<typeof newStationSchema>;
+
+/** Sizes that `shoes` leaves out keep their pairs. */
+export const stationChangesSchema = fields.partial();
+export type StationChanges = z.infer<typeof stationChangesSchema>;
+
+/** What a station's log records. */
+export const STATION_ACTIONS = [
+  'requested',
+  'picked_up',
+  'returned',
+  'returned_without_code',
+  'cancelled_by_runner',
+  'cancelled_by_store',
+  'expired',
+  'size_swapped',
+  'written_off',
+  'pairs_changed',
+  'day_closed',
+  'day_reopened',
+  'station_edited',
+  'staff_granted',
+  'staff_revoked',
+] as const;
+export type StationAction = (typeof STATION_ACTIONS)[number];
