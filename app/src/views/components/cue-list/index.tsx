@@ -1,0 +1,93 @@
+import type { Turn } from '@route-crew/core/course/turn';
+import { callTurn, type Manoeuvre } from '@route-crew/core/guide/cue';
+import { turnSentence } from '@route-crew/core/guide/sentences';
+import { speak } from 'expo-speech';
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '~/hooks/use-format';
+import { useTheme } from '~/hooks/use-theme';
+import { Button } from '../button';
+import { IconButton } from '../icon-button';
+import { ListRow } from '../list-row';
+import { ManoeuvreArrow } from './arrow';
+
+const MORE_AT_ONCE = 50;
+
+const manoeuvreName = (manoeuvre: Manoeuvre, t: TFunction): string =>
+  ({
+    straight: t('Go straight on'),
+    keep_left: t('Keep left'),
+    keep_right: t('Keep right'),
+    left: t('Turn left'),
+    right: t('Turn right'),
+    sharp_left: t('Turn sharp left'),
+    sharp_right: t('Turn sharp right'),
+    turn_around: t('Turn around'),
+  })[manoeuvre];
+
+interface Props {
+  turns: readonly Turn[];
+  /** How many rows show before "more" is pressed. */
+  firstRows?: number;
+  /** Makes the rows pressable, to show a turn on a map. */
+  onSelect?: (turn: Turn) => void;
+}
+
+/** A course's turns as rows, each of which can be heard as it will be spoken. */
+export function CueList({ turns, firstRows = MORE_AT_ONCE, onSelect }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const [rows, setRows] = useState(firstRows);
+  if (turns.length === 0) {
+    return <ListRow title={t('No turns to announce')} />;
+  }
+
+  return (
+    <>
+      {turns.slice(0, rows).map((turn, i) => {
+        const called = callTurn(turn, false);
+        return (
+          <ListRow
+            key={i}
+            leading={<ManoeuvreArrow manoeuvre={called.manoeuvre} />}
+            title={manoeuvreName(called.manoeuvre, t)}
+            subtitle={called.street}
+            value={format.distance(turn.distFromStartM)}
+            onPress={onSelect && (() => onSelect(turn))}
+            trailing={
+              <IconButton
+                icon="volume-medium-outline"
+                color="link"
+                label={t('Hear cue {{number}}', { number: i + 1 })}
+                onPress={() =>
+                  speak(turnSentence(called, format), {
+                    language: format.language,
+                  })
+                }
+              />
+            }
+          />
+        );
+      })}
+      {turns.length > rows && (
+        <View
+          style={{
+            backgroundColor: colors.surface,
+            borderBottomWidth: 1,
+            borderColor: colors.border,
+          }}
+        >
+          <Button
+            small
+            kind="link"
+            label={t('More cues ({{left}})', { left: turns.length - rows })}
+            onPress={() => setRows(rows + MORE_AT_ONCE)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
