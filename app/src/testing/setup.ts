@@ -33,3 +33,9 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
     signOut: jest.fn(),
   },
 }));
+
+// Each part of the app mocks its own native libraries.
+for (const file of require('node:fs').globSync('*-libraries.ts', {
+  cwd: __dirname,
+}))
+  require(`./${file}`);
