@@ -104,6 +104,7 @@ function SizedMap({
               {...surface}
               {...(!tiles.drawn && { markers: [] })}
               goal={camera.goal}
+              doubleTapZooms={!props.onPress}
               onStatus={tiles.setStatus}
             />
           </ErrorBoundary>

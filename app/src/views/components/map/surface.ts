@@ -29,5 +29,7 @@ export type TileStatus = 'starting' | 'ready' | 'patchy' | 'unavailable';
 
 export interface TileMapProps extends SurfaceProps {
   goal: Goal;
+  /** Off where taps add points, so that two quick ones add two. */
+  doubleTapZooms: boolean;
   onStatus: (status: TileStatus) => void;
 }

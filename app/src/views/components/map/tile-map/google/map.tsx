@@ -62,6 +62,7 @@ export function GoogleMap(props: TileMapProps) {
       maxZoomLevel={MAX_ZOOM + ZOOM_OFFSET}
       scrollEnabled={interactive}
       zoomEnabled={interactive}
+      zoomTapEnabled={props.doubleTapZooms}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -101,6 +101,12 @@ export function LibreMap(props: TileMapProps) {
     [map, label],
   );
 
+  const doubleTapZooms = interactive && props.doubleTapZooms;
+  useEffect(() => {
+    if (doubleTapZooms) map?.doubleClickZoom.enable();
+    else map?.doubleClickZoom.disable();
+  }, [map, doubleTapZooms]);
+
   return (
     <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }}>
       {map &&
