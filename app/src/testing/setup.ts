@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -20,6 +23,7 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
     getItemAsync: jest.fn(async key => secrets.get(key) ?? null),
     setItemAsync: jest.fn(async (key, value) => void secrets.set(key, value)),
     deleteItemAsync: jest.fn(async key => void secrets.delete(key)),

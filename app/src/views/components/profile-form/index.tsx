@@ -16,6 +16,7 @@ import { Button } from '../button';
 import { Card } from '../card';
 import { ChipChoice } from '../chip-choice';
 import { FormInput } from '../form-input';
+import { PlacePicker } from '../place-picker';
 import { MutationBanner } from '../retry-banner';
 import { Screen } from '../screen';
 
@@ -47,7 +48,7 @@ export function ProfileForm({ title, saveLabel, onSaved, children }: Props) {
       nickname: user?.nickname ?? '',
       birthYear: String(user?.birthYear ?? ''),
       sex: user?.sex ?? undefined,
-      homeArea: user?.homeArea ?? { lat: 57.7, lng: 11.97 },
+      homeArea: user?.homeArea ?? undefined,
     },
   });
   const save = api.useMutation('patch', '/me', {
@@ -108,6 +109,24 @@ export function ProfileForm({ title, saveLabel, onSaved, children }: Props) {
                 { value: 'f', label: t('Female') },
                 { value: 'm', label: t('Male') },
               ]}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="homeArea"
+          render={({ field, fieldState }) => (
+            <PlacePicker
+              label={t('Home area')}
+              marker="home"
+              hint={t(
+                'Tap near your home. The map opens here, and you are warned before you share a course that starts at your door.',
+              )}
+              error={
+                fieldState.error && t('Tap the map, or use your location.')
+              }
               value={field.value}
               onChange={field.onChange}
             />
