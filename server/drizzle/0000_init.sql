@@ -29,13 +29,29 @@ CREATE TABLE "flash_runs" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token" text,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigserial NOT NULL,
 	"user_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"flash_run_id" uuid,
 	"details" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "request_counts" (
+	"minute" integer NOT NULL,
+	"key" text NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "request_counts_minute_key_pk" PRIMARY KEY("minute","key")
 );
 --> statement-breakpoint
 CREATE TABLE "runs" (
@@ -57,6 +73,13 @@ CREATE TABLE "sessions" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "single_uses" (
+	"kind" text NOT NULL,
+	"hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "single_uses_kind_hash_pk" PRIMARY KEY("kind","hash")
 );
 --> statement-breakpoint
 CREATE TABLE "stations" (
@@ -84,6 +107,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_xp_not_negative" CHECK ("users"."xp" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "wrong_guesses" (
+	"key" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "xp_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -100,6 +128,7 @@ ALTER TABLE "crews" ADD CONSTRAINT "crews_leader_id_users_id_fk" FOREIGN KEY ("l
 ALTER TABLE "flash_runs" ADD CONSTRAINT "flash_runs_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flash_runs" ADD CONSTRAINT "flash_runs_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flash_runs" ADD CONSTRAINT "flash_runs_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_flash_run_id_flash_runs_id_fk" FOREIGN KEY ("flash_run_id") REFERENCES "public"."flash_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -114,11 +143,13 @@ CREATE INDEX "crews_leader_id_index" ON "crews" USING btree ("leader_id");--> st
 CREATE INDEX "flash_runs_crew_id_starts_at_index" ON "flash_runs" USING btree ("crew_id","starts_at");--> statement-breakpoint
 CREATE INDEX "flash_runs_host_id_index" ON "flash_runs" USING btree ("host_id");--> statement-breakpoint
 CREATE INDEX "flash_runs_course_id_index" ON "flash_runs" USING btree ("course_id");--> statement-breakpoint
-CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_flash_run_id_index" ON "notifications" USING btree ("flash_run_id");--> statement-breakpoint
 CREATE INDEX "runs_user_id_started_at_index" ON "runs" USING btree ("user_id","started_at");--> statement-breakpoint
 CREATE INDEX "runs_course_id_index" ON "runs" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "runs_flash_run_id_index" ON "runs" USING btree ("flash_run_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_is_staff_of_station_id_index" ON "users" USING btree ("is_staff_of_station_id") WHERE "users"."is_staff_of_station_id" is not null;--> statement-breakpoint
+CREATE INDEX "wrong_guesses_key_expires_at_index" ON "wrong_guesses" USING btree ("key","expires_at");--> statement-breakpoint
 CREATE INDEX "xp_events_user_id_index" ON "xp_events" USING btree ("user_id");

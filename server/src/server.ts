@@ -75,7 +75,9 @@ export async function startServer(
   };
 
   const opened = new AsyncDisposableStack();
+  const stopping = new AbortController();
   const stop = async () => {
+    stopping.abort();
     await drain(http);
     await opened.disposeAsync();
   };
@@ -84,7 +86,12 @@ export async function startServer(
     await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
     const database = parts.database ?? (await openDatabase(settings, logger));
     opened.defer(() => database.close());
-    const services = await createServices(settings, logger, database);
+    const services = await createServices(
+      settings,
+      logger,
+      database,
+      stopping.signal,
+    );
     const sampleAccounts = settings.sample
       ? await ensureSamples(services)
       : null;

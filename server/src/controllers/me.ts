@@ -1,5 +1,7 @@
+import { passwordChangeSchema } from '@route-crew/core/account/credentials';
 import { profileSchema } from '@route-crew/core/account/profile';
 import { signedIn } from '../express/endpoints.ts';
+import { changePassword } from '../lib/auth/email.ts';
 import { updateProfile } from '../lib/users/users.ts';
 import { userOutput } from './user-output.ts';
 
@@ -14,4 +16,11 @@ export const updateMe = signedIn.build({
   input: profileSchema.partial(),
   output: userOutput,
   handler: ({ input, ctx }) => updateProfile(ctx.db, ctx.user, input),
+});
+
+export const updatePassword = signedIn.buildVoid({
+  summary: 'Change the password, ending other sessions',
+  input: passwordChangeSchema,
+  handler: ({ input, ctx }) =>
+    changePassword(ctx.services, ctx, input, ctx.address),
 });

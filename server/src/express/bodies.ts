@@ -8,9 +8,22 @@ import type { Endpoint, Routes } from './endpoints.ts';
 
 export const MB = 1024 * 1024;
 const DEFAULT_MAX_BYTES = 64 * 1024;
+const MAX_DEPTH = 16;
+const MAX_ITEMS = 100_000;
 
 /** The endpoints that take more than a small JSON body. */
 const readers = new WeakMap<Endpoint, RequestHandler>();
+
+/** Validation keeps an issue for each bad item, so an absurd list is refused before it. */
+function checkShape(value: unknown, depth = 1): void {
+  if (typeof value !== 'object' || value === null) return;
+  if (depth > MAX_DEPTH)
+    throw invalid('too_deep', `The body is nested over ${MAX_DEPTH} deep.`);
+  const items = Array.isArray(value) ? value : Object.values(value);
+  if (items.length > MAX_ITEMS)
+    throw invalid('too_many_items', `A list has over ${MAX_ITEMS} items.`);
+  for (const item of items) checkShape(item, depth + 1);
+}
 
 function jsonReader(maxBytes: number): RequestHandler {
   const parse = promisify(json({ limit: maxBytes }));
@@ -22,6 +35,7 @@ function jsonReader(maxBytes: number): RequestHandler {
     });
     if (Array.isArray(request.body))
       throw invalid('invalid_json', 'The body is not a JSON object.');
+    checkShape(request.body);
     next();
   };
 }

@@ -1,10 +1,27 @@
 import { dropIdleSessions } from '../lib/auth/sessions.ts';
+import { dropOldSingleUses } from '../lib/auth/single-use.ts';
+import { dropOldGuesses } from '../lib/limits/guesses.ts';
+import { dropOldRequestCounts } from '../lib/limits/request-counter.ts';
+import { dropOldNotifications } from '../lib/notifications/inbox.ts';
 import type { Job } from './job.ts';
 
+/** These only free space: what has lapsed is ignored whether or not they have run. */
 export const accountJobs: Job[] = [
   {
-    name: 'drop idle sessions',
-    schedule: '17 3 * * *',
-    run: ({ db }) => dropIdleSessions(db),
+    name: 'drop lapsed limits and nonces',
+    schedule: '*/5 * * * *',
+    async run({ db }) {
+      await dropOldGuesses(db);
+      await dropOldRequestCounts(db);
+      await dropOldSingleUses(db);
+    },
+  },
+  {
+    name: 'drop idle sessions and old notifications',
+    schedule: '17 19 * * *',
+    async run({ db }) {
+      await dropIdleSessions(db);
+      await dropOldNotifications(db);
+    },
   },
 ];

@@ -1,9 +1,20 @@
+import type { AuthApi } from './auth/auth-api.ts';
+import { createRealAuth } from './auth/real-auth.ts';
+import { createStandInAuth } from './auth/stand-in-auth.ts';
 import type { Database, Db } from './db/types.ts';
+import { RequestCounter } from './limits/request-counter.ts';
 import type { Logger } from './logger.ts';
+import {
+  createPushGateway,
+  type PushGateway,
+} from './notifications/push-gateway.ts';
 import type { Settings } from './settings.ts';
 
 /** What endpoints, jobs and sample content work with. Each server has its own. */
 export interface Services {
+  auth: AuthApi;
+  push: PushGateway;
+  requests: RequestCounter;
   db: Db;
   listen: Database['listen'];
   settings: Settings;
@@ -15,7 +26,15 @@ export async function createServices(
   settings: Settings,
   logger: Logger,
   { db, listen }: Database,
+  stopping: AbortSignal,
 ): Promise<Services> {
   // Path data: `paths` is loaded here.
-  return { db, listen, settings, logger };
+  const requests = new RequestCounter();
+  // The embedded database has one process, and so nobody to share with.
+  if (settings.databaseUrl) void requests.keepSharing(db, logger, stopping);
+  const auth = settings.standIns
+    ? createStandInAuth(db)
+    : createRealAuth({ db, settings, logger, requests });
+  const push = await createPushGateway(listen, stopping);
+  return { db, listen, settings, logger, requests, auth, push };
 }

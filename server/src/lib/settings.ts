@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
+export const USUAL_ADDRESS_RATE_LIMIT = 6000;
+
 const commaList = z
   .string()
   .transform(text => text.split(',').map(item => item.trim()));
@@ -21,7 +23,11 @@ const environmentSchema = z.object({
   ELEVATION_DIR: path.optional(),
   WEB_DIR: path.default(resolve(import.meta.dirname, '../../../app/dist')),
   ADMIN_TOKEN: z.string().regex(/^\S+$/, 'Expected no spaces').optional(),
-  ADDRESS_RATE_LIMIT: z.coerce.number().int().positive().default(6000),
+  ADDRESS_RATE_LIMIT: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(USUAL_ADDRESS_RATE_LIMIT),
   // Never "everyone": a client could then choose its own address.
   TRUST_PROXY: z
     .union(
@@ -46,7 +52,7 @@ const environmentSchema = z.object({
   APPLE_BUNDLE_ID: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
-  APPLE_PRIVATE_KEY: z.string().optional(),
+  APPLE_PRIVATE_KEY: z.string().includes('BEGIN PRIVATE KEY').optional(),
   APPLE_AUTH_URL: httpUrl.default('https://appleid.apple.com/auth'),
   APPLE_APP_ID: z
     .string()

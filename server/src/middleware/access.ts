@@ -1,5 +1,6 @@
 import { Middleware } from 'express-zod-api';
 import { forbidden, notSignedIn } from '../lib/errors.ts';
+import { refuseIfSuspended } from '../lib/users/suspension.ts';
 import { visitOf, type Visit } from './identify.ts';
 
 const security = { type: 'bearer' } as const;
@@ -10,8 +11,7 @@ interface Access {
 
 function admit({ caller }: Visit, { watch }: Access) {
   if (!caller) throw notSignedIn();
-  if (caller.user.suspendedAt)
-    throw forbidden('This account is suspended.', 'suspended');
+  refuseIfSuspended(caller.user);
   if (caller.session.scope === 'watch' && !watch)
     throw forbidden('A watch cannot do that.', 'watch_scope');
   return caller;
@@ -46,5 +46,15 @@ export const requireAdmin = new Middleware({
     const { isAdmin, caller } = visitOf(response);
     if (isAdmin) return { isAdmin };
     throw caller ? forbidden('Only the operator can do that.') : notSignedIn();
+  },
+});
+
+/** Any session at all, a watch's or a suspended account's too. Only for ending it. */
+export const requireSession = new Middleware({
+  security,
+  handler: async ({ response }) => {
+    const { caller } = visitOf(response);
+    if (!caller) throw notSignedIn();
+    return { session: caller.session };
   },
 });

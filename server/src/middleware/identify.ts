@@ -2,6 +2,8 @@ import { timingSafeEqual } from 'node:crypto';
 import type { RequestHandler, Response } from 'express';
 import { findCaller, type Caller } from '../lib/auth/sessions.ts';
 import { hashToken } from '../lib/auth/tokens.ts';
+import { networkOf } from '../lib/limits/address.ts';
+import { accountRateLimit } from '../lib/limits/rates.ts';
 import type { Services } from '../lib/services.ts';
 
 /** Who is asking. It is known before the body is read. */
@@ -19,20 +21,27 @@ export const visitOf = (response: Response): Visit => response.locals.visit;
 const sameToken = (a: string, b: string) =>
   timingSafeEqual(Buffer.from(hashToken(a)), Buffer.from(hashToken(b)));
 
-/** Refuses nobody: each endpoint says whom it serves. */
+/** Counts the request against its address and account. Each endpoint then says whom it serves. */
 export const identify =
   (services: Services): RequestHandler =>
   async (request, response, next) => {
+    const { db, settings, requests } = services;
+    const address = networkOf(request.ip ?? '');
+    requests.count(`address ${address}`, settings.addressRateLimit);
+
     const token = request.get('authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
-    const { adminToken } = services.settings;
-    const isAdmin = !!token && !!adminToken && sameToken(token, adminToken);
+    const isAdmin =
+      !!token && !!settings.adminToken && sameToken(token, settings.adminToken);
+    const caller = token && !isAdmin ? await findCaller(db, token) : undefined;
+    if (caller)
+      requests.count(`account ${caller.user.id}`, accountRateLimit(settings));
+
     response.locals.visit = {
       services,
-      address: request.ip ?? '',
+      address,
       hasToken: !!token,
       isAdmin,
-      caller:
-        token && !isAdmin ? await findCaller(services.db, token) : undefined,
+      caller,
     } satisfies Visit;
     next();
   };

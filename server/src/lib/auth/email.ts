@@ -1,13 +1,25 @@
+import { eq } from 'drizzle-orm';
 import { users, type User } from '../db/schema/users.ts';
-import type { Db } from '../db/types.ts';
-import { ApiError, conflict } from '../errors.ts';
-import { findUserByEmail } from '../users/users.ts';
-import { hashPassword, verifyPassword } from './passwords.ts';
+import type { Db, Tx } from '../db/types.ts';
+import { ApiError, conflict, forbidden } from '../errors.ts';
+import { forgetGuesses, limitGuesses } from '../limits/guesses.ts';
+import { scaledByAddress } from '../limits/rates.ts';
+import type { Services } from '../services.ts';
+import { findUserByEmail, lockUser } from '../users/users.ts';
+import { hashPassword, randomPassword, verifyPassword } from './passwords.ts';
+import { endSessions, type Caller } from './sessions.ts';
 
 export interface Credentials {
   email: string;
   password: string;
 }
+
+type Needs = Pick<Services, 'db' | 'settings'>;
+
+const GUESS_WINDOW_S = 15 * 60;
+
+export const wrongCredentials = () =>
+  new ApiError(401, 'wrong_credentials', 'The email or the password is wrong.');
 
 export async function register(
   db: Db,
@@ -25,16 +37,79 @@ export async function register(
   return user;
 }
 
-export async function checkCredentials(
-  db: Db,
+/** The user, if the password is theirs. An unknown email is limited and timed like a known one. */
+export function checkCredentials(
+  { db, settings }: Needs,
   { email, password }: Credentials,
-): Promise<User> {
-  const user = await findUserByEmail(db, email);
-  if (!(await verifyPassword(password, user?.passwordHash)) || !user)
-    throw new ApiError(
-      401,
-      'wrong_credentials',
-      'The email or the password is wrong.',
+  address: string,
+) {
+  // The tightest limit is by email and address, so that a stranger cannot easily lock the owner out.
+  const limits = [
+    { key: ['password', email, address], max: 10 },
+    { key: ['password', email], max: 50 },
+    { key: ['any password', address], max: scaledByAddress(settings, 100) },
+  ].map(limit => ({ ...limit, windowS: GUESS_WINDOW_S }));
+
+  return limitGuesses(db, limits, async () => {
+    const user = await findUserByEmail(db, email);
+    return (await verifyPassword(password, user?.passwordHash))
+      ? user
+      : undefined;
+  });
+}
+
+function emailOf({ email }: User): string {
+  if (!email)
+    throw conflict(
+      'no_password',
+      'This account signs in with Apple or Google.',
     );
-  return user;
+  return email;
+}
+
+async function replacePassword(
+  tx: Tx,
+  userId: string,
+  passwordHash: string,
+  keepSessionId?: string,
+) {
+  await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
+  await endSessions(tx, userId, keepSessionId);
+}
+
+/** Ends every other session. A wrong password is a 403, since a 401 would sign the app out. */
+export async function changePassword(
+  services: Needs,
+  { user, session }: Caller,
+  {
+    currentPassword,
+    newPassword,
+  }: { currentPassword: string; newPassword: string },
+  address: string,
+): Promise<void> {
+  const wrong = () =>
+    forbidden('The current password is wrong.', 'wrong_password');
+  const checked = await checkCredentials(
+    services,
+    { email: emailOf(user), password: currentPassword },
+    address,
+  );
+  if (!checked) throw wrong();
+  const passwordHash = await hashPassword(newPassword);
+  await services.db.transaction(async tx => {
+    if ((await lockUser(tx, user.id)).passwordHash !== checked.passwordHash)
+      throw wrong();
+    await replacePassword(tx, user.id, passwordHash, session.id);
+  });
+}
+
+/** The operator's reset: gives a new random password, and ends every session. */
+export async function resetPassword(db: Db, userId: string): Promise<string> {
+  const password = randomPassword();
+  const passwordHash = await hashPassword(password);
+  await db.transaction(async tx => {
+    await forgetGuesses(tx, ['password', emailOf(await lockUser(tx, userId))]);
+    await replacePassword(tx, userId, passwordHash);
+  });
+  return password;
 }

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt, lte, ne } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, ne } from 'drizzle-orm';
 import { onlyRow } from '../db/rows.ts';
 import { sessions, type Session } from '../db/schema/sessions.ts';
 import { users, type User } from '../db/schema/users.ts';
@@ -79,4 +79,17 @@ export async function dropIdleSessions(db: Db): Promise<void> {
   await db
     .delete(sessions)
     .where(lte(sessions.lastUsedAt, subDays(new Date(), MAX_IDLE_DAYS)));
+}
+
+/** For a long-lived stream: whether its session still exists and its account is not suspended. */
+export async function isSessionUsable(
+  db: Db,
+  sessionId: string,
+): Promise<boolean> {
+  const found = await db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.id, sessionId), isNull(users.suspendedAt)));
+  return found.length > 0;
 }

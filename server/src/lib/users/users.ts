@@ -45,3 +45,9 @@ export async function updateProfile(
   if (!updated) throw notSignedIn();
   return updated;
 }
+
+export async function getUser(db: Db, userId: string): Promise<User> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user) throw notFound('account');
+  return user;
+}

@@ -1,4 +1,12 @@
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Message } from '@route-crew/core/account/notification';
+import {
+  bigserial,
+  index,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instantNow, primaryId } from '../columns.ts';
 import { flashRuns } from './flash-runs.ts';
 import { users } from './users.ts';
@@ -7,16 +15,18 @@ export const notifications = pgTable(
   'notifications',
   {
     id: primaryId(),
+    /** The inbox's order, whatever the clocks of the processes say. */
+    position: bigserial({ mode: 'number' }).notNull(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     kind: text().notNull(),
     flashRunId: uuid().references(() => flashRuns.id, { onDelete: 'cascade' }),
-    details: jsonb().notNull(),
+    details: jsonb().$type<Omit<Message, 'kind' | 'flashRunId'>>().notNull(),
     createdAt: instantNow(),
   },
   table => [
-    index().on(table.userId, table.createdAt),
+    index().on(table.userId, table.position),
     index().on(table.flashRunId),
   ],
 );

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** What happened. The app words it in the reader's language. */
+export const messageSchema = z.object({
+  /** Such as `flash_run_opened` or `flash_run_cancelled`. An app skips a kind that it does not know. */
+  kind: z.string(),
+  flashRunId: z.uuid().optional(),
+  crewId: z.uuid().optional(),
+  rentalId: z.uuid().optional(),
+  /** The name of the flash run, crew or station. */
+  title: z.string().optional(),
+  /** Words that someone typed, such as a reason. */
+  text: z.string().optional(),
+  startsAt: z.iso.datetime().optional(),
+});
+
+export const notificationSchema = messageSchema.extend({
+  id: z.uuid(),
+  createdAt: z.iso.datetime(),
+});
+
+export type Message = z.infer<typeof messageSchema>;
+export type Notification = z.infer<typeof notificationSchema>;

@@ -1,0 +1,16 @@
+import type { User } from '../db/schema/users.ts';
+import type { Credentials } from './email.ts';
+
+export interface ProviderProof {
+  provider: 'apple' | 'google';
+  idToken: string;
+  /** Apple's, exchanged for a token that can be revoked when the account is deleted. */
+  authorizationCode?: string;
+}
+
+/** Says who someone is, or throws. `address` is the caller's, for the limits. */
+export interface AuthApi {
+  register(credentials: Credentials, address: string): Promise<User>;
+  withPassword(credentials: Credentials, address: string): Promise<User>;
+  withProvider(proof: ProviderProof, address: string): Promise<User>;
+}
