@@ -8,6 +8,7 @@ import {
   createPushGateway,
   type PushGateway,
 } from './notifications/push-gateway.ts';
+import { loadPaths, type Paths } from './paths/index.ts';
 import type { Settings } from './settings.ts';
 
 /** What endpoints, jobs and sample content work with. Each server has its own. */
@@ -19,7 +20,7 @@ export interface Services {
   listen: Database['listen'];
   settings: Settings;
   logger: Logger;
-  // Path data: `paths` is declared here.
+  paths: Paths;
 }
 
 export async function createServices(
@@ -28,7 +29,7 @@ export async function createServices(
   { db, listen }: Database,
   stopping: AbortSignal,
 ): Promise<Services> {
-  // Path data: `paths` is loaded here.
+  const paths = await loadPaths(settings, logger);
   const requests = new RequestCounter();
   // The embedded database has one process, and so nobody to share with.
   if (settings.databaseUrl) void requests.keepSharing(db, logger, stopping);
@@ -36,5 +37,5 @@ export async function createServices(
     ? createStandInAuth(db)
     : createRealAuth({ db, settings, logger, requests });
   const push = await createPushGateway(listen, stopping);
-  return { db, listen, settings, logger, requests, auth, push };
+  return { paths, db, listen, settings, logger, requests, auth, push };
 }

@@ -1,3 +1,4 @@
+import { SURFACES } from '@route-crew/core/course/course';
 import { turnSchema } from '@route-crew/core/course/turn';
 import { boundsSchema } from '@route-crew/core/geo/bounds';
 import {
@@ -7,8 +8,8 @@ import {
 } from '@route-crew/core/geo/point';
 import { z } from 'zod';
 
-/** Metres above the sea, one for each point of the line; null when unknown. */
-const elevationsSchema = z.array(z.number()).nullable();
+/** Metres above the sea, one for each point of the line; null where unknown, and null as a whole if all are. */
+const elevationsSchema = z.array(z.number().nullable()).nullable();
 
 export const legSchema = z.object({
   snapped: z.boolean(),
@@ -39,7 +40,7 @@ export type Loop = z.infer<typeof loopSchema>;
 export const lineDescriptionSchema = z.object({
   turns: z.array(turnSchema),
   /** Null when most of the line is off our paths. */
-  surface: z.enum(['paved', 'trail', 'track', 'mixed']).nullable(),
+  surface: z.enum(SURFACES).nullable(),
   elevations: elevationsSchema,
 });
 export type LineDescription = z.infer<typeof lineDescriptionSchema>;

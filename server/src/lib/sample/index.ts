@@ -29,7 +29,7 @@ const accountsFile = ({ settings }: Services) =>
 
 async function fill(services: Services, accounts: SampleAccounts) {
   const { db } = services;
-  const homeArea = { lat: 37.5283, lng: 126.9326 };
+  const homeArea = services.paths.coverage.centre;
   const add = async (
     credentials: Credentials,
     profile: Omit<Profile, 'homeArea'>,

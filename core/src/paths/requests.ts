@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { courseChangeSchema, COURSE_LIMITS } from '../course/course.ts';
+import { latLngSchema, pointSchema } from '../geo/point.ts';
+
+export const LOOP_LIMITS = { shortestM: 500, longestM: 50_000 } as const;
+
+export const snapRequestSchema = z.object({
+  points: z.array(latLngSchema).min(2).max(COURSE_LIMITS.taps),
+});
+
+export const loopsRequestSchema = z.object({
+  start: pointSchema,
+  distanceM: z.number().min(LOOP_LIMITS.shortestM).max(LOOP_LIMITS.longestM),
+});
+
+export const describeRequestSchema = z.object({
+  polyline: courseChangeSchema.shape.polyline
+    .unwrap()
+    .refine(points => points.length >= 2, 'Give two points or more'),
+});

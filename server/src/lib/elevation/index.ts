@@ -1,0 +1,105 @@
+import { readdir, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { COURSE_LIMITS } from '@route-crew/core/course/course';
+import type { LatLng } from '@route-crew/core/geo/point';
+import type { Logger } from '../logger.ts';
+import { StartupError } from '../settings.ts';
+import {
+  cornerOf,
+  heightIn,
+  locate,
+  readBand,
+  sideOf,
+  type HgtTile,
+} from './hgt.ts';
+
+/** At 1 arc-second a band is 232 kB, so these hold 30 MB at most. */
+const CACHED_BANDS = 128;
+
+/** Each point's height in metres, null where unknown; null as a whole if none is known. */
+export type HeightsAlong = (
+  points: readonly LatLng[],
+) => Promise<(number | null)[] | null>;
+
+const tileKey = (lat: number, lng: number) => lat * 360 + lng;
+
+async function listTiles(
+  dir: string,
+  logger: Logger,
+): Promise<Map<number, HgtTile>> {
+  const names = await readdir(dir).catch((cause: unknown) => {
+    throw new StartupError(`ELEVATION_DIR is not a readable folder: ${dir}`, {
+      cause,
+    });
+  });
+  const tiles = new Map<number, HgtTile>();
+  for (const name of names) {
+    const corner = cornerOf(name);
+    if (!corner) continue;
+    const file = join(dir, name);
+    const side = sideOf((await stat(file)).size);
+    if (side) tiles.set(tileKey(...corner), { file, side });
+    else
+      logger.warn(`${file} is not the size of an SRTM tile, and is left out`);
+  }
+  if (tiles.size === 0)
+    logger.warn(
+      `${dir} holds no SRTM tile such as N43E007.hgt (unzip any archives)`,
+    );
+  return tiles;
+}
+
+/** Reads heights from a folder of SRTM tiles, a band of rows at a time. */
+export async function openElevation(
+  dir: string,
+  logger: Logger,
+): Promise<HeightsAlong> {
+  const tiles = await listTiles(dir, logger);
+  // In order of last use.
+  const bands = new Map<string, Buffer>();
+
+  async function bandOf(tile: HgtTile, band: number): Promise<Buffer> {
+    const key = `${band} ${tile.file}`;
+    const rows = bands.get(key) ?? (await readBand(tile, band));
+    bands.delete(key);
+    bands.set(key, rows);
+    if (bands.size > CACHED_BANDS) bands.delete(bands.keys().next().value!);
+    return rows;
+  }
+
+  /** A point on a tile's south or west edge is in its neighbour too. */
+  function tileAt([lat, lng]: LatLng) {
+    for (const south of [Math.floor(lat), Math.ceil(lat) - 1]) {
+      for (const west of [Math.floor(lng), Math.ceil(lng) - 1]) {
+        const tile = tiles.get(tileKey(south, west));
+        if (tile) return { tile, ...locate(tile, lat - south, lng - west) };
+      }
+    }
+    return null;
+  }
+
+  async function readHeights(points: readonly LatLng[]) {
+    const heights: (number | null)[] = [];
+    let open: { tile: HgtTile; band: number; rows: Buffer } | undefined;
+    for (const point of points) {
+      const at = tileAt(point);
+      if (at && (open?.tile !== at.tile || open.band !== at.band)) {
+        open = { ...at, rows: await bandOf(at.tile, at.band) };
+      }
+      const height = at && heightIn(open!.rows, at.tile.side, at.x, at.y);
+      const plausible =
+        height !== null &&
+        height >= COURSE_LIMITS.lowestM &&
+        height <= COURSE_LIMITS.highestM;
+      heights.push(plausible ? Math.round(height * 10) / 10 : null);
+    }
+    return heights.some(height => height !== null) ? heights : null;
+  }
+
+  // A tile that went missing costs a course its climb, not its saving.
+  return points =>
+    readHeights(points).catch((err: unknown) => {
+      logger.warn({ err }, 'Could not read an elevation tile');
+      return null;
+    });
+}

@@ -1,0 +1,137 @@
+import { offsetBy } from '@route-crew/core/geo/distance';
+import type { LatLng } from '@route-crew/core/geo/point';
+import {
+  chainOf,
+  coordAt,
+  pieceOf,
+  reversed,
+  UNITS_PER_DEGREE,
+  wayOf,
+  type Network,
+} from '../network.ts';
+import type { Place } from '../routing/places.ts';
+import type { Route } from '../routing/route.ts';
+import type { Router } from '../routing/router.ts';
+import { ROLES } from '../way.ts';
+
+const WAYPOINTS = 3;
+const WAYPOINT_CHOICES = 12;
+const RUN_TWICE_PENALTY = 4;
+const OUTSIDE_PARK_PENALTY = 1.15;
+const TUNNEL_PENALTY = 2;
+
+/** How much less a runner likes a chain than a path in a park, which is 1. */
+export function dislikeOf(network: Network, chain: number): number {
+  const { role, tunnel } = wayOf(network, chain);
+  return (
+    ROLES[role].dislike *
+    (network.inPark[chain] ? 1 : OUTSIDE_PARK_PENALTY) *
+    (tunnel ? TUNNEL_PENALTY : 1)
+  );
+}
+
+/** The start of a pleasant chain near a point, on the same piece as the loop's start. */
+function waypointNear(
+  network: Network,
+  [lat, lng]: LatLng,
+  radiusM: number,
+  piece: number,
+): Place | undefined {
+  const reach = (offsetBy([lat, lng], 0, radiusM)[0] - lat) * UNITS_PER_DEGREE;
+  const [chain] = network.chainIndex
+    .neighbors(
+      lng * UNITS_PER_DEGREE,
+      lat * UNITS_PER_DEGREE,
+      WAYPOINT_CHOICES,
+      reach * 2,
+      near => pieceOf(network, near) === piece,
+    )
+    .map((near, rank) => ({
+      near,
+      cost: dislikeOf(network, near) + rank / WAYPOINT_CHOICES,
+    }))
+    .sort((a, b) => a.cost - b.cost)
+    .map(({ near }) => near);
+  if (chain === undefined) return undefined;
+  const segment = network.chains.firstPoint[chain]!;
+  return {
+    chain,
+    segment,
+    fraction: 0,
+    at: coordAt(network.chains, segment),
+    offM: 0,
+  };
+}
+
+/** Drops each detour that comes back to a junction within `knotM`: spurs, and knots round a block. */
+function untangle(
+  { chains }: Network,
+  steps: number[],
+  knotM: number,
+): number[] {
+  const kept = [steps[0]!];
+  const reachedM = [0];
+  for (const step of steps.slice(1, -1)) {
+    const junction = chains.origin[reversed(step)];
+    const atM = reachedM.at(-1)! + chains.lengthM[chainOf(step)]!;
+    let earlier = -1;
+    for (let i = kept.length - 1; i >= 0 && atM - reachedM[i]! < knotM; i--) {
+      if (chains.origin[reversed(kept[i]!)] === junction) earlier = i;
+    }
+    if (earlier < 0) {
+      kept.push(step);
+      reachedM.push(atM);
+    } else {
+      kept.length = reachedM.length = earlier + 1;
+    }
+  }
+  // Nor should it set off, or come home, by running past the start and turning back.
+  if (kept[1] === reversed(kept[0]!)) kept.shift();
+  if (kept.at(-1) !== reversed(steps.at(-1)!)) kept.push(steps.at(-1)!);
+  return kept;
+}
+
+/** A route from a place back to it, round a circle that lies in one direction from it. */
+export function routeCircuit(
+  router: Router,
+  start: Place,
+  bearingRad: number,
+  radiusM: number,
+): Route | null {
+  const { network } = router;
+  const stops = [start];
+  for (let i = 1; i <= WAYPOINTS; i++) {
+    const around = bearingRad + Math.PI + (2 * Math.PI * i) / (WAYPOINTS + 1);
+    const point = offsetBy(
+      start.at,
+      radiusM * (Math.sin(bearingRad) + Math.sin(around)),
+      radiusM * (Math.cos(bearingRad) + Math.cos(around)),
+    );
+    const stop = waypointNear(
+      network,
+      point,
+      radiusM,
+      pieceOf(network, start.chain),
+    );
+    if (stop && stops.every(({ chain }) => chain !== stop.chain))
+      stops.push(stop);
+  }
+  if (stops.length < 2) return null;
+
+  const used = new Set<number>();
+  const penalty = (chain: number) =>
+    dislikeOf(network, chain) * (used.has(chain) ? RUN_TWICE_PENALTY : 1);
+  const steps: number[] = [];
+  for (const [i, from] of stops.entries()) {
+    const leg = router.route(from, stops[i + 1] ?? start, { penalty });
+    if (!leg) return null;
+    // Both legs hold the waypoint's chain: it is either run through once, or not entered.
+    if (i > 0 && steps.at(-1) !== leg.steps[0]) steps.pop();
+    for (const step of leg.steps.slice(i > 0 ? 1 : 0)) {
+      steps.push(step);
+      used.add(chainOf(step));
+    }
+  }
+  const kept = untangle(network, steps, radiusM * 2);
+  return kept.length > 2 ? { from: start, to: start, steps: kept } : null;
+}

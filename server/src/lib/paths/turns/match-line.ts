@@ -1,0 +1,141 @@
+import { pointAt, type MeasuredLine } from '@route-crew/core/geo/line';
+import { COST_PER_M, reversed } from '../network.ts';
+import type { Pacer } from '../pacer.ts';
+import { placesNear, type Place } from '../routing/places.ts';
+import { routeLengthM, stepLengthM, type Route } from '../routing/route.ts';
+import type { Router } from '../routing/router.ts';
+
+const SPACING_M = 15;
+/** A recording strays this far from the path that it was made on. */
+const STRAY_M = 25;
+const CANDIDATES = 6;
+
+// Costs are negative logarithms of likelihood, roughly.
+const OFF_PATHS_COST = 5;
+const LEAVING_COST = 6;
+const COST_PER_DETOUR_M = 0.2;
+/** Sharp near zero, so that a drawn line matches the very path that it was drawn on. */
+const strayCost = (offM: number) => Math.log1p(offM) * 0.6 + (offM / 15) ** 2;
+const ROUTE_LIMITS = { costLimit: 4 * SPACING_M * COST_PER_M };
+
+/** A match that leaves the line's path for less than this is noise. */
+const SPUR_M = 25;
+
+/** The line goes through a junction, `atM` from its start. */
+export interface Passage {
+  atM: number;
+  arriving: number;
+  leaving: number;
+}
+
+export interface Match {
+  /** The chain under each of the evenly spaced samples, or -1 off the paths. */
+  chains: Int32Array;
+  spacingM: number;
+  passages: Passage[];
+}
+
+interface State {
+  /** Null off the paths. */
+  place: Place | null;
+  cost: number;
+  previous: State | null;
+  /** From the previous place. */
+  route: Route | null;
+}
+
+/** `states` is sorted by cost, so the search for a predecessor ends early. */
+function bestWayTo(
+  router: Router,
+  place: Place | null,
+  states: State[],
+  spacingM: number,
+): State {
+  const best: State = {
+    place,
+    cost: states.length > 0 ? Infinity : 0,
+    previous: null,
+    route: null,
+  };
+  for (const previous of states) {
+    if (previous.cost >= best.cost) break;
+    const route =
+      place &&
+      previous.place &&
+      router.route(previous.place, place, ROUTE_LIMITS);
+    const jumps = Number(place !== null) + Number(previous.place !== null);
+    const cost =
+      previous.cost +
+      (route
+        ? Math.abs(routeLengthM(router.network, route) - spacingM) *
+          COST_PER_DETOUR_M
+        : jumps * LEAVING_COST);
+    if (cost < best.cost) {
+      best.cost = cost;
+      best.previous = previous;
+      best.route = route;
+    }
+  }
+  best.cost += place ? strayCost(place.offM) : OFF_PATHS_COST;
+  return best;
+}
+
+function addPassage(passages: Passage[], passage: Passage): void {
+  const last = passages.at(-1);
+  if (
+    last &&
+    passage.arriving === reversed(last.leaving) &&
+    passage.atM - last.atM < SPUR_M
+  ) {
+    last.leaving = passage.leaving;
+    if (last.leaving === reversed(last.arriving)) passages.pop();
+  } else {
+    passages.push(passage);
+  }
+}
+
+/**
+ * Finds the paths that a line follows, without moving it: Viterbi's algorithm over samples
+ * of the line, with one more state for being off the paths.
+ */
+export async function matchLine(
+  router: Router,
+  line: MeasuredLine,
+  pacer: Pacer,
+): Promise<Match> {
+  const { network } = router;
+  const gaps = Math.max(1, Math.ceil(line.lengthM / SPACING_M));
+  const spacingM = line.lengthM / gaps;
+  let states: State[] = [];
+  for (let sample = 0; sample <= gaps; sample++) {
+    if (pacer.due) await pacer.giveWay();
+    const places = placesNear(
+      network,
+      pointAt(line, sample * spacingM),
+      STRAY_M,
+    );
+    states = [...places.slice(0, CANDIDATES), null]
+      .map(place => bestWayTo(router, place, states, spacingM))
+      .sort((a, b) => a.cost - b.cost);
+  }
+
+  const likeliest = [];
+  for (let state = states[0] ?? null; state; state = state.previous)
+    likeliest.push(state);
+  likeliest.reverse();
+  const passages: Passage[] = [];
+  likeliest.forEach(({ route }, sample) => {
+    if (!route) return;
+    const routeM = routeLengthM(network, route) || 1;
+    for (let i = 1, walkedM = 0; i < route.steps.length; i++) {
+      walkedM += stepLengthM(network, route, i - 1);
+      addPassage(passages, {
+        atM: (sample - 1 + walkedM / routeM) * spacingM,
+        arriving: route.steps[i - 1]!,
+        leaving: route.steps[i]!,
+      });
+    }
+  });
+  const chains = Int32Array.from(likeliest, ({ place }) => place?.chain ?? -1);
+  return { chains, spacingM, passages };
+}
