@@ -1,0 +1,29 @@
+export interface Position {
+  lat: number;
+  lng: number;
+  /** Epoch milliseconds. */
+  t: number;
+  accuracy?: number;
+}
+
+/** A batch may be out of order, and may repeat or predate earlier ones. */
+export type PositionListener = (batch: Position[]) => void;
+
+export interface Access {
+  location: 'granted' | 'unasked' | 'denied' | 'approximate' | 'switched-off';
+  background: 'allowed' | 'unasked' | 'denied' | 'impossible';
+}
+
+export interface Tracking {
+  readAccess(): Promise<Access>;
+  /** Shows the system's prompts for whatever can still be asked. */
+  askAccess(): Promise<Access>;
+  /** Positions while the app is on screen. Resolves to the way to stop them. */
+  preview(listener: PositionListener): Promise<() => void>;
+  /** Call it while the app is on screen. A second call replaces the listener. */
+  start(listener: PositionListener): Promise<{ survivesScreenOff: boolean }>;
+  /** Also clears what a killed app left running. */
+  stop(): Promise<void>;
+  /** Whether the system started the app, unseen, to go on with tracking after a kill. */
+  wasRelaunched(): Promise<boolean>;
+}
