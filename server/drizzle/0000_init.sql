@@ -54,15 +54,38 @@ CREATE TABLE "request_counts" (
 	CONSTRAINT "request_counts_minute_key_pk" PRIMARY KEY("minute","key")
 );
 --> statement-breakpoint
+CREATE TABLE "hidden_circles" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "hidden_circles_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "run_details" (
+	"run_id" uuid PRIMARY KEY NOT NULL,
+	"track" "bytea" NOT NULL,
+	"analysis" json NOT NULL,
+	"thumbnail" json NOT NULL,
+	"shared_lines" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "runs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"course_id" uuid,
 	"flash_run_id" uuid,
+	"source" text NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"ended_at" timestamp (3) with time zone NOT NULL,
+	"first_fix_at" timestamp (3) with time zone NOT NULL,
+	"last_fix_at" timestamp (3) with time zone NOT NULL,
 	"distance_m" integer NOT NULL,
-	"duration_s" integer NOT NULL
+	"duration_s" integer NOT NULL,
+	"best_12_min_m" integer,
+	"uncounted_reason" text,
+	"xp_earned" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "runs_uncounted_earn_nothing" CHECK ("runs"."uncounted_reason" is null or ("runs"."xp_earned" = 0 and "runs"."best_12_min_m" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -131,6 +154,8 @@ ALTER TABLE "flash_runs" ADD CONSTRAINT "flash_runs_course_id_courses_id_fk" FOR
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_flash_run_id_flash_runs_id_fk" FOREIGN KEY ("flash_run_id") REFERENCES "public"."flash_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_circles" ADD CONSTRAINT "hidden_circles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "run_details" ADD CONSTRAINT "run_details_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_flash_run_id_flash_runs_id_fk" FOREIGN KEY ("flash_run_id") REFERENCES "public"."flash_runs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -146,9 +171,12 @@ CREATE INDEX "flash_runs_course_id_index" ON "flash_runs" USING btree ("course_i
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_flash_run_id_index" ON "notifications" USING btree ("flash_run_id");--> statement-breakpoint
-CREATE INDEX "runs_user_id_started_at_index" ON "runs" USING btree ("user_id","started_at");--> statement-breakpoint
-CREATE INDEX "runs_course_id_index" ON "runs" USING btree ("course_id");--> statement-breakpoint
-CREATE INDEX "runs_flash_run_id_index" ON "runs" USING btree ("flash_run_id");--> statement-breakpoint
+CREATE INDEX "hidden_circles_user_id_lat_index" ON "hidden_circles" USING btree ("user_id","lat");--> statement-breakpoint
+CREATE INDEX "runs_user_id_started_at_id_index" ON "runs" USING btree ("user_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "runs_counted" ON "runs" USING btree ("user_id","started_at","distance_m") WHERE "runs"."uncounted_reason" is null;--> statement-breakpoint
+CREATE INDEX "runs_with_estimate" ON "runs" USING btree ("user_id","started_at","best_12_min_m") WHERE "runs"."best_12_min_m" is not null;--> statement-breakpoint
+CREATE INDEX "runs_course_id_user_id_index" ON "runs" USING btree ("course_id","user_id") WHERE "runs"."course_id" is not null;--> statement-breakpoint
+CREATE INDEX "runs_flash_run_id_index" ON "runs" USING btree ("flash_run_id") WHERE "runs"."flash_run_id" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_is_staff_of_station_id_index" ON "users" USING btree ("is_staff_of_station_id") WHERE "users"."is_staff_of_station_id" is not null;--> statement-breakpoint
 CREATE INDEX "wrong_guesses_key_expires_at_index" ON "wrong_guesses" USING btree ("key","expires_at");--> statement-breakpoint

@@ -64,6 +64,8 @@ export const english: Phrasebook = {
   pace: (duration, units) => `${duration} per ${LENGTHS[units][0]}`,
   turns: (distance, turns) =>
     `${distance ? `In ${distance},` : 'Now'} ${turns.map(turnPhrase).join(', then ')}.`,
+  instruction: turn =>
+    turnPhrase(turn, 0).replace(/^./, first => first.toUpperCase()),
   whereIsCourse: (distance, side, compass) =>
     `The course is ${distance} ${side ? SIDES[side] : `to the ${COMPASS[compass]}`}.`,
   onward: side => ONWARD[side],

@@ -58,6 +58,7 @@ export const korean: Phrasebook = {
     `${distance ? `${distance} 앞에서` : '지금'} ${turns
       .map((turn, i) => turnPhrase(turn, i === turns.length - 1))
       .join(' ')}.`,
+  instruction: turn => turnPhrase(turn, true),
   whereIsCourse: (distance, side, compass) =>
     `코스는 ${side ? SIDES[side] : COMPASS[compass]} ${distance} 거리에 있습니다.`,
   onward: side => `${SIDES[side]}으로 이어집니다.`,

@@ -10,6 +10,8 @@ export interface Phrasebook {
   pace(duration: string, units: Units): string;
   /** `distance` is null when the turn is right here. */
   turns(distance: string | null, turns: readonly CalledTurn[]): string;
+  /** For a screen: no distance and no full stop. */
+  instruction(turn: CalledTurn): string;
   whereIsCourse(distance: string, side: Side | null, compass: Compass): string;
   onward(side: Side): string;
   split(distance: string, time: string, pace: string): string;

@@ -83,6 +83,10 @@ export const turnSentence = (turn: CalledTurn, voice: Voice): string =>
     voice,
   );
 
+/** A turn for a screen, beside its distance: "Turn left onto Yeouido-ro". */
+export const turnInstruction = (turn: CalledTurn, language: Language): string =>
+  PHRASEBOOKS[language].instruction(turn);
+
 const roundTo = (value: number, step: number) =>
   Math.round(value / step) * step;
 

@@ -1,4 +1,5 @@
 import {
+  LATEST_T,
   WORST_ACCURACY_M,
   metresApart,
   secondsApart,
@@ -80,7 +81,7 @@ export class FixGate {
 }
 
 const isPlace = ({ lat, lng, t }: Fix): boolean =>
-  Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && Number.isFinite(t);
+  Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && t >= 0 && t <= LATEST_T;
 
 /** Rounded to a centimetre and a millisecond, which storage keeps exactly. */
 function toTrackPoint({ lat, lng, t, accuracy, hr }: Fix): TrackPoint {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boundedList } from '../bounded-list.ts';
 import type { RunTotals } from './measure-track.ts';
 import { MAX_TRACK_POINTS, recordedFixSchema } from './track.ts';
 
@@ -21,6 +22,6 @@ export const runInputSchema = z.object({
   source: z.enum(RUN_SOURCES),
   courseId: z.uuid().nullish(),
   flashRunId: z.uuid().nullish(),
-  track: z.array(recordedFixSchema).max(MAX_TRACK_POINTS),
+  track: boundedList(recordedFixSchema, MAX_TRACK_POINTS),
 });
 export type RunInput = z.infer<typeof runInputSchema>;

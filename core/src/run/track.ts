@@ -9,6 +9,9 @@ export const WORST_ACCURACY_M = 30;
 export const MIN_FIX_INTERVAL_MS = 800;
 export const MAX_TRACK_POINTS = MAX_RUN_MS / MIN_FIX_INTERVAL_MS + 1;
 
+/** The last moment that a `Date` can hold. */
+export const LATEST_T = 8.64e15;
+
 /** What a receiver reports. `t` is epoch milliseconds, `accuracy` metres and `hr` beats a minute. */
 export interface Fix extends Point {
   t: number;
@@ -19,7 +22,7 @@ export interface Fix extends Point {
 export const trackPointSchema = z.object({
   lat: latSchema,
   lng: lngSchema,
-  t: z.number().min(0),
+  t: z.number().min(0).max(LATEST_T),
   accuracy: z.number().optional(),
   hr: z.number().optional(),
   /** True on the first point after a pause. */

@@ -1,0 +1,96 @@
+import { latLngSchema } from '@route-crew/core/geo/point';
+import {
+  GPX_MIME_TYPE,
+  gpxFileName,
+  runToGpx,
+} from '@route-crew/core/gpx/write-gpx';
+import { runAnalysisSchema } from '@route-crew/core/run/measure-track';
+import {
+  RUN_SOURCES,
+  UNCOUNTED_REASONS,
+  runInputSchema,
+} from '@route-crew/core/run/run';
+import { trackPointSchema } from '@route-crew/core/run/track';
+import { ez } from 'express-zod-api';
+import { z } from 'zod';
+import {
+  answeringWith,
+  fileOutput,
+  signedIn,
+  signedInOrWatch,
+} from '../express/endpoints.ts';
+import { nextCursorSchema, pageQuery } from '../lib/paging.ts';
+import { deleteRun, listRuns, readRun } from '../lib/runs/runs.ts';
+import { saveRun } from '../lib/runs/save-run.ts';
+
+const byId = z.object({ id: z.uuid() });
+
+const summary = z.object({
+  id: z.uuid(),
+  userId: z.uuid(),
+  courseId: z.uuid().nullable(),
+  courseTitle: z.string().nullable(),
+  flashRunId: z.uuid().nullable(),
+  source: z.enum(RUN_SOURCES),
+  startedAt: ez.dateOut(),
+  endedAt: ez.dateOut(),
+  distanceM: z.int(),
+  durationS: z.int().describe('Moving time'),
+  avgPaceSPerKm: z.int(),
+  best12MinM: z.int().nullable(),
+  xpEarned: z.int(),
+  uncountedReason: z
+    .enum(UNCOUNTED_REASONS)
+    .nullable()
+    .describe('Why the run earns no XP, ranking points or fitness estimate'),
+});
+
+const runOutput = summary
+  .extend({ ...runAnalysisSchema.shape, track: z.array(trackPointSchema) })
+  .meta({ id: 'Run' });
+
+const listedRun = summary
+  .extend({ thumbnail: z.array(latLngSchema) })
+  .meta({ id: 'ListedRun' });
+
+export const createRun = signedInOrWatch.build({
+  summary: 'Save a run. The server measures its track',
+  input: runInputSchema,
+  output: runOutput,
+  handler: ({ input, ctx }) => saveRun(ctx.db, ctx.user.id, input),
+});
+
+export const getRun = signedIn.build({
+  summary: "One of the user's runs",
+  input: byId,
+  output: runOutput,
+  handler: ({ input, ctx }) => readRun(ctx.db, ctx.user.id, input.id),
+});
+
+export const getRunGpx = answeringWith(GPX_MIME_TYPE).signedIn.build({
+  summary: 'A run as a GPX 1.1 file',
+  input: byId,
+  output: fileOutput,
+  handler: async ({ input, ctx }) => {
+    const { courseTitle, startedAt, track } = await readRun(
+      ctx.db,
+      ctx.user.id,
+      input.id,
+    );
+    const title = `${courseTitle ?? 'Run'} ${startedAt.toISOString().slice(0, 10)}`;
+    return { body: runToGpx({ title, track }), filename: gpxFileName(title) };
+  },
+});
+
+export const removeRun = signedIn.buildVoid({
+  summary: 'Delete a run and take back its XP',
+  input: byId,
+  handler: ({ input, ctx }) => deleteRun(ctx.db, ctx.user.id, input.id),
+});
+
+export const getMyRuns = signedIn.build({
+  summary: "The user's runs, newest first, without their tracks",
+  input: pageQuery,
+  output: z.object({ runs: z.array(listedRun), nextCursor: nextCursorSchema }),
+  handler: ({ input, ctx }) => listRuns(ctx.db, ctx.user.id, input),
+});

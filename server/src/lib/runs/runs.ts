@@ -1,0 +1,76 @@
+import { paceOf } from '@route-crew/core/run/track';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { courses } from '../db/schema/courses.ts';
+import { runDetails, runs } from '../db/schema/runs.ts';
+import type { Db } from '../db/types.ts';
+import { notFound } from '../errors.ts';
+import { pageByTime, type PageQuery } from '../paging.ts';
+import { lockUser } from '../users/users.ts';
+import { reverseXp } from '../xp/ledger.ts';
+import { unpackTrack } from './packed-track.ts';
+import { courseVisibleTo } from './references.ts';
+
+/** The course comes through the join, so one that has since gone private reads as null. */
+const summaryColumns = {
+  ...getTableColumns(runs),
+  courseId: courses.id,
+  courseTitle: courses.title,
+};
+
+const visibleCourse = (userId: string) =>
+  and(eq(courses.id, runs.courseId), courseVisibleTo(userId));
+
+export const withPace = <Run extends { distanceM: number; durationS: number }>(
+  run: Run,
+) => ({
+  ...run,
+  avgPaceSPerKm: paceOf(run.distanceM, run.durationS) ?? 0,
+});
+
+/** A run with its track, for its owner only. */
+export async function findRun(db: Db, userId: string, id: string) {
+  const [row] = await db
+    .select({
+      ...summaryColumns,
+      track: runDetails.track,
+      analysis: runDetails.analysis,
+    })
+    .from(runs)
+    .innerJoin(runDetails, eq(runDetails.runId, runs.id))
+    .leftJoin(courses, visibleCourse(userId))
+    .where(and(eq(runs.id, id), eq(runs.userId, userId)));
+  if (!row) return undefined;
+  const { analysis, track, ...summary } = row;
+  return { ...withPace(summary), ...analysis, track: unpackTrack(track) };
+}
+
+export async function readRun(db: Db, userId: string, id: string) {
+  const run = await findRun(db, userId, id);
+  if (!run) throw notFound('run');
+  return run;
+}
+
+export async function listRuns(db: Db, userId: string, query: PageQuery) {
+  const page = pageByTime(runs.startedAt, runs.id, query);
+  const rows = await db
+    .select({ ...summaryColumns, thumbnail: runDetails.thumbnail })
+    .from(runs)
+    .innerJoin(runDetails, eq(runDetails.runId, runs.id))
+    .leftJoin(courses, visibleCourse(userId))
+    .where(and(eq(runs.userId, userId), page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  const { items, nextCursor } = page.cut(rows, run => [run.startedAt, run.id]);
+  return { runs: items.map(withPace), nextCursor };
+}
+
+export const deleteRun = (db: Db, userId: string, id: string): Promise<void> =>
+  db.transaction(async tx => {
+    await lockUser(tx, userId);
+    const [deleted] = await tx
+      .delete(runs)
+      .where(and(eq(runs.id, id), eq(runs.userId, userId)))
+      .returning({ id: runs.id });
+    if (!deleted) throw notFound('run');
+    await reverseXp(tx, { userId, reason: 'distance', refId: id });
+  });

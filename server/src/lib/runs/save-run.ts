@@ -1,0 +1,107 @@
+import { thumbnailLine } from '@route-crew/core/course/picture';
+import { toLatLng } from '@route-crew/core/geo/point';
+import { measureTrack } from '@route-crew/core/run/measure-track';
+import {
+  isTooFast,
+  type RunInput,
+  type UncountedReason,
+} from '@route-crew/core/run/run';
+import { MAX_RUN_MS, MIN_RUN_M } from '@route-crew/core/run/track';
+import { xpForDistance } from '@route-crew/core/xp/amounts';
+import { and, eq, gt, gte, lt } from 'drizzle-orm';
+import { createOnce } from '../create-once.ts';
+import { runDetails, runs } from '../db/schema/runs.ts';
+import type { Db, Tx } from '../db/types.ts';
+import { invalid } from '../errors.ts';
+import { lockUser } from '../users/users.ts';
+import { grantXp } from '../xp/ledger.ts';
+import { packTrack } from './packed-track.ts';
+import { courseIdOrNull, flashRunIdOrNull } from './references.ts';
+import { findRun } from './runs.ts';
+import { sharedLinesOf } from './shared-run.ts';
+import { LONGEST_WAIT_MS, timesOf } from './times.ts';
+
+/** Only a made-up track goes further, and its distance would not fit the column. */
+const MOST_M = 1e9;
+
+/** Measures and saves a run, once however often it is sent. */
+export const saveRun = (db: Db, userId: string, input: RunInput) =>
+  createOnce(db, {
+    id: input.id,
+    kind: 'run',
+    creatorId: userId,
+    create: (tx, id) => insertRun(tx, id, userId, input),
+    read: (tx, id) => findRun(tx, userId, id),
+  });
+
+async function insertRun(tx: Tx, id: string, userId: string, input: RunInput) {
+  const measured = measureTrack(input.track);
+  const { distanceM, durationS, track, splits, paceSeries, heartRate } =
+    measured;
+  if (distanceM < MIN_RUN_M)
+    throw invalid('run_too_short', `A run under ${MIN_RUN_M} m is not saved.`, {
+      field: 'track',
+    });
+  if (distanceM > MOST_M)
+    throw invalid('invalid', 'No run is that far.', { field: 'track' });
+  const times = timesOf(input, track);
+
+  // From here one user's uploads take turns, so two that overlap cannot both count.
+  await lockUser(tx, userId);
+  let uncountedReason: UncountedReason | null = null;
+  if (isTooFast(measured)) uncountedReason = 'too_fast';
+  else if (await overlapsAnother(tx, userId, times))
+    uncountedReason = 'overlap';
+
+  const amount = uncountedReason ? 0 : xpForDistance(distanceM);
+  await tx.insert(runs).values({
+    id,
+    userId,
+    courseId: await courseIdOrNull(tx, userId, input.courseId),
+    flashRunId: await flashRunIdOrNull(tx, userId, input.flashRunId),
+    source: input.source,
+    ...times,
+    distanceM,
+    durationS,
+    best12MinM: uncountedReason ? null : measured.best12MinM,
+    uncountedReason,
+    xpEarned: await grantXp(tx, {
+      userId,
+      reason: 'distance',
+      refId: id,
+      amount,
+    }),
+  });
+  await tx.insert(runDetails).values({
+    runId: id,
+    track: packTrack(track),
+    analysis: { splits, paceSeries, heartRate },
+    thumbnail: thumbnailLine(track.map(toLatLng)),
+    sharedLines: await sharedLinesOf(tx, userId, track),
+  });
+}
+
+async function overlapsAnother(
+  tx: Tx,
+  userId: string,
+  { firstFixAt, lastFixAt }: { firstFixAt: Date; lastFixAt: Date },
+): Promise<boolean> {
+  // The bounds on the start only let the index do the work.
+  const earliestStart = new Date(
+    firstFixAt.getTime() - MAX_RUN_MS - LONGEST_WAIT_MS,
+  );
+  const [other] = await tx
+    .select({ id: runs.id })
+    .from(runs)
+    .where(
+      and(
+        eq(runs.userId, userId),
+        gte(runs.startedAt, earliestStart),
+        lt(runs.startedAt, lastFixAt),
+        lt(runs.firstFixAt, lastFixAt),
+        gt(runs.lastFixAt, firstFixAt),
+      ),
+    )
+    .limit(1);
+  return other !== undefined;
+}

@@ -1,0 +1,106 @@
+import { randomInt } from 'node:crypto';
+import { boundsAround } from '@route-crew/core/geo/bounds';
+import { latLngSchema, toLatLng, type Point } from '@route-crew/core/geo/point';
+import {
+  HIDDEN_RADIUS_M,
+  hides,
+  linesOutside,
+  offsetCentre,
+} from '@route-crew/core/run/hide-ends';
+import type { TrackPoint } from '@route-crew/core/run/track';
+import { and, between, eq, inArray } from 'drizzle-orm';
+import { z } from 'zod';
+import { courses } from '../db/schema/courses.ts';
+import { hiddenCircles, runDetails, runs } from '../db/schema/runs.ts';
+import type { Db, Tx } from '../db/types.ts';
+import { withPace } from './runs.ts';
+
+/** All that anyone but its owner sees of a run. */
+export const sharedRunSchema = z
+  .object({
+    id: z.uuid(),
+    distanceM: z.int(),
+    durationS: z.int(),
+    avgPaceSPerKm: z.int(),
+    /** The route without its ends. Empty for a run that never left them. */
+    lines: z.array(z.array(latLngSchema)),
+    /** Only a public course. */
+    course: z.object({ id: z.uuid(), title: z.string() }).nullable(),
+  })
+  .meta({ id: 'SharedRun' });
+export type SharedRun = z.infer<typeof sharedRunSchema>;
+
+/** The runs by id, in one query. The caller has decided that they are shared with the reader. */
+export async function findSharedRuns(
+  db: Db,
+  ids: readonly string[],
+): Promise<Map<string, SharedRun>> {
+  if (ids.length === 0) return new Map();
+  const rows = await db
+    .select({
+      id: runs.id,
+      distanceM: runs.distanceM,
+      durationS: runs.durationS,
+      lines: runDetails.sharedLines,
+      course: { id: courses.id, title: courses.title },
+    })
+    .from(runs)
+    .innerJoin(runDetails, eq(runDetails.runId, runs.id))
+    .leftJoin(
+      courses,
+      and(eq(courses.id, runs.courseId), eq(courses.visibility, 'public')),
+    )
+    .where(inArray(runs.id, ids));
+  return new Map(rows.map(row => [row.id, withPace(row)]));
+}
+
+/** Whether a user may share this run. */
+export async function ownsRun(
+  db: Db,
+  userId: string,
+  id: string,
+): Promise<boolean> {
+  return (
+    (await db.$count(runs, and(eq(runs.id, id), eq(runs.userId, userId)))) > 0
+  );
+}
+
+/** The caller holds the user's lock. */
+export async function sharedLinesOf(
+  tx: Tx,
+  userId: string,
+  track: readonly TrackPoint[],
+) {
+  const start = await circleHiding(tx, userId, track[0]!);
+  const end = await circleHiding(tx, userId, track.at(-1)!);
+  return linesOutside(track, [start, end]);
+}
+
+const secretRandom = () => randomInt(2 ** 32) / 2 ** 32;
+
+/**
+ * A place keeps its first circle for good, even when its runs are deleted: were
+ * each run given its own, their centres would average out to the front door.
+ */
+async function circleHiding(
+  tx: Tx,
+  userId: string,
+  place: Point,
+): Promise<Point> {
+  const { south, north } = boundsAround(toLatLng(place), HIDDEN_RADIUS_M);
+  const nearby = await tx
+    .select()
+    .from(hiddenCircles)
+    .where(
+      and(
+        eq(hiddenCircles.userId, userId),
+        between(hiddenCircles.lat, south, north),
+      ),
+    )
+    .orderBy(hiddenCircles.id);
+  const known = nearby.find(centre => hides(centre, place));
+  if (known) return known;
+  const centre = offsetCentre(place, secretRandom);
+  await tx.insert(hiddenCircles).values({ userId, ...centre });
+  return centre;
+}
