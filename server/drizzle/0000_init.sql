@@ -1,9 +1,71 @@
+CREATE TABLE "course_cells" (
+	"level" integer NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"count" integer NOT NULL,
+	"sum_lat" double precision NOT NULL,
+	"sum_lng" double precision NOT NULL,
+	"tally" jsonb NOT NULL,
+	CONSTRAINT "course_cells_level_x_y_pk" PRIMARY KEY("level","x","y")
+);
+--> statement-breakpoint
+CREATE TABLE "course_lines" (
+	"course_id" uuid PRIMARY KEY NOT NULL,
+	"polyline" json NOT NULL,
+	"turns" json NOT NULL,
+	"elevations" json,
+	"taps" json
+);
+--> statement-breakpoint
+CREATE TABLE "course_ratings" (
+	"course_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	CONSTRAINT "course_ratings_course_id_user_id_pk" PRIMARY KEY("course_id","user_id"),
+	CONSTRAINT "course_ratings_stars" CHECK (stars between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "course_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"course_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "course_reports_courseId_userId_unique" UNIQUE("course_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "course_saves" (
+	"course_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"secret_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "course_saves_course_id_user_id_pk" PRIMARY KEY("course_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "courses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"author_id" uuid NOT NULL,
 	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
 	"visibility" text NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"source" text NOT NULL,
+	"surface" text NOT NULL,
+	"surface_chosen" boolean DEFAULT false NOT NULL,
+	"distance_m" integer NOT NULL,
+	"elev_gain_m" integer,
+	"start_lat" double precision NOT NULL,
+	"start_lng" double precision NOT NULL,
+	"finish_lat" double precision NOT NULL,
+	"finish_lng" double precision NOT NULL,
+	"thumbnail" json NOT NULL,
+	"search_text" text NOT NULL,
+	"search_grams" text[] NOT NULL,
+	"secret_key" text,
+	"hidden_at" timestamp (3) with time zone,
+	"listed" boolean GENERATED ALWAYS AS (visibility = 'public' and hidden_at is null) STORED NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "created_ids" (
@@ -45,6 +107,14 @@ CREATE TABLE "notifications" (
 	"flash_run_id" uuid,
 	"details" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "publications" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "publications_user_id_kind_ref_id_pk" PRIMARY KEY("user_id","kind","ref_id")
 );
 --> statement-breakpoint
 CREATE TABLE "request_counts" (
@@ -105,6 +175,17 @@ CREATE TABLE "single_uses" (
 	CONSTRAINT "single_uses_kind_hash_pk" PRIMARY KEY("kind","hash")
 );
 --> statement-breakpoint
+CREATE TABLE "spots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"course_id" uuid,
+	"kind" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "stations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -145,6 +226,13 @@ CREATE TABLE "xp_events" (
 	CONSTRAINT "xp_events_refId_reason_unique" UNIQUE("ref_id","reason")
 );
 --> statement-breakpoint
+ALTER TABLE "course_lines" ADD CONSTRAINT "course_lines_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_ratings" ADD CONSTRAINT "course_ratings_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_ratings" ADD CONSTRAINT "course_ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_reports" ADD CONSTRAINT "course_reports_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_reports" ADD CONSTRAINT "course_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_saves" ADD CONSTRAINT "course_saves_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_saves" ADD CONSTRAINT "course_saves_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courses" ADD CONSTRAINT "courses_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "created_ids" ADD CONSTRAINT "created_ids_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crews" ADD CONSTRAINT "crews_leader_id_users_id_fk" FOREIGN KEY ("leader_id") REFERENCES "public"."users"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
@@ -154,15 +242,24 @@ ALTER TABLE "flash_runs" ADD CONSTRAINT "flash_runs_course_id_courses_id_fk" FOR
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_flash_run_id_flash_runs_id_fk" FOREIGN KEY ("flash_run_id") REFERENCES "public"."flash_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "publications" ADD CONSTRAINT "publications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hidden_circles" ADD CONSTRAINT "hidden_circles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "run_details" ADD CONSTRAINT "run_details_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_flash_run_id_flash_runs_id_fk" FOREIGN KEY ("flash_run_id") REFERENCES "public"."flash_runs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spots" ADD CONSTRAINT "spots_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spots" ADD CONSTRAINT "spots_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_is_staff_of_station_id_stations_id_fk" FOREIGN KEY ("is_staff_of_station_id") REFERENCES "public"."stations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_events" ADD CONSTRAINT "xp_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "course_ratings_user_id_index" ON "course_ratings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "course_reports_user_id_index" ON "course_reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "course_reports_created_at_index" ON "course_reports" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "course_saves_user_id_created_at_index" ON "course_saves" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "courses_author_id_created_at_index" ON "courses" USING btree ("author_id","created_at");--> statement-breakpoint
+CREATE INDEX "courses_start_index" ON "courses" USING gist (point(start_lng, start_lat)) WHERE listed;--> statement-breakpoint
+CREATE INDEX "courses_search_index" ON "courses" USING gin ("search_grams") WHERE listed;--> statement-breakpoint
 CREATE INDEX "created_ids_creator_id_index" ON "created_ids" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "crews_leader_id_index" ON "crews" USING btree ("leader_id");--> statement-breakpoint
 CREATE INDEX "flash_runs_crew_id_starts_at_index" ON "flash_runs" USING btree ("crew_id","starts_at");--> statement-breakpoint
@@ -178,6 +275,9 @@ CREATE INDEX "runs_with_estimate" ON "runs" USING btree ("user_id","started_at",
 CREATE INDEX "runs_course_id_user_id_index" ON "runs" USING btree ("course_id","user_id") WHERE "runs"."course_id" is not null;--> statement-breakpoint
 CREATE INDEX "runs_flash_run_id_index" ON "runs" USING btree ("flash_run_id") WHERE "runs"."flash_run_id" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "spots_author_id_created_at_index" ON "spots" USING btree ("author_id","created_at");--> statement-breakpoint
+CREATE INDEX "spots_course_id_index" ON "spots" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "spots_place_index" ON "spots" USING gist (point(lng, lat));--> statement-breakpoint
 CREATE INDEX "users_is_staff_of_station_id_index" ON "users" USING btree ("is_staff_of_station_id") WHERE "users"."is_staff_of_station_id" is not null;--> statement-breakpoint
 CREATE INDEX "wrong_guesses_key_expires_at_index" ON "wrong_guesses" USING btree ("key","expires_at");--> statement-breakpoint
 CREATE INDEX "xp_events_user_id_index" ON "xp_events" USING btree ("user_id");

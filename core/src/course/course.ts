@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boundedList } from '../bounded-list.ts';
 import { lengthM } from '../geo/line.ts';
 import {
   latLngSchema,
@@ -49,14 +50,6 @@ export function lengthProblem(
   if (Math.round(distanceM) < COURSE_LIMITS.shortestM) return 'too_short';
   return Math.round(distanceM) > COURSE_LIMITS.longestM ? 'too_long' : null;
 }
-
-/** Counts before it looks inside, so that an oversized list is refused at once. */
-const boundedList = <Item extends z.ZodType>(item: Item, max: number) =>
-  z.preprocess((list, context) => {
-    if (Array.isArray(list) && list.length > max)
-      context.addIssue({ code: 'too_big', origin: 'array', maximum: max });
-    return list;
-  }, z.array(item).max(max));
 
 /** What the author types and picks: the fields of the editor's form. */
 export const courseDetailsSchema = z.object({

@@ -13,6 +13,8 @@ const ARM_M = 18;
 /** An arm whose end lies nearer than this has curled up, as a track does at a red light. */
 const SHORTEST_ARM_M = 15;
 
+const POINTS_A_STEP = 1000;
+
 interface Bend {
   atM: number;
   /** Where the arm behind begins. */
@@ -27,8 +29,17 @@ interface Corner extends Bend {
 
 /** The turns of a `[lat, lng]` line, from its shape alone, in order. */
 export function findTurns(polyline: readonly LatLng[]): Turn[] {
+  const search = searchTurns(polyline);
+  for (let step = search.next(); ; step = search.next())
+    if (step.done) return step.value;
+}
+
+/** The same, yielding now and then for a caller that must not block. */
+export function* searchTurns(
+  polyline: readonly LatLng[],
+): Generator<void, Turn[]> {
   const line = measureLine(polyline);
-  return findCorners(line)
+  return (yield* findCorners(line))
     .filter((corner, i, all) => !continuesCurve(line, all[i - 1], corner))
     .map(({ index, atM, angleDeg }) => ({
       index,
@@ -50,9 +61,10 @@ function directionOf(angleDeg: number): Turn['direction'] {
 }
 
 /** Every point near a corner bends, so each corner keeps only its sharpest. */
-function findCorners(line: MeasuredLine): Corner[] {
+function* findCorners(line: MeasuredLine): Generator<void, Corner[]> {
   const corners: Corner[] = [];
   for (let index = 1; index < line.points.length - 1; index++) {
+    if (index % POINTS_A_STEP === 0) yield;
     const bend = bendAt(line, line.alongM[index]!);
     if (!bend || Math.abs(bend.angleDeg) <= TURN_DEG) continue;
     const corner = { ...bend, index, sharpnessM: sharpnessAt(line, bend.atM) };

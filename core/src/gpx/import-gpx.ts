@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { COURSE_LIMITS, SURFACES } from '../course/course.ts';
 import { climbM } from '../course/elevation.ts';
-import { findTurns } from '../course/find-turns.ts';
+import { searchTurns } from '../course/find-turns.ts';
 import { thumbnailLine } from '../course/picture.ts';
 import { SPOT_KINDS } from '../course/spot.ts';
-import { turnSchema } from '../course/turn.ts';
-import { latLngSchema, pointSchema } from '../geo/point.ts';
+import { turnSchema, type Turn } from '../course/turn.ts';
+import { latLngSchema, pointSchema, type LatLng } from '../geo/point.ts';
 import { simplify } from '../geo/simplify.ts';
 import { cleanLine, cleanText } from './clean-text.ts';
 import { joinParts, type Part } from './join-parts.ts';
@@ -58,75 +58,98 @@ export interface ImportOptions extends Pacing {
 
 const QUIET_GAP_M = 40;
 const OFFERED_PARTS = 20;
+/** The progress shown once the file is read. */
+const MEASURING = 0.95;
 
 const heightText = valueIn('ele');
 const timeText = valueIn('time');
 
 /** Turns a GPX file into an unsaved course, or rejects with a `GpxRefusal`. */
-export const importGpx = (bytes: Uint8Array, options: ImportOptions = {}) =>
-  pace(draftFrom(bytes, options), options);
-
-function* draftFrom(
+export async function importGpx(
   bytes: Uint8Array,
-  { fileName, part: chosen = 0 }: ImportOptions,
-): Work<GpxDraft> {
+  options: ImportOptions = {},
+): Promise<GpxDraft> {
+  const draft = (await importGpxParts(bytes, options))[options.part ?? 0];
+  if (!draft) throw new GpxRefusal('gpx_no_such_part');
+  return draft;
+}
+
+/** The same, with a draft for each far-apart part, longest first. */
+export const importGpxParts = (
+  bytes: Uint8Array,
+  options: Omit<ImportOptions, 'part'> = {},
+) => pace(draftsFrom(bytes, options.fileName), options);
+
+function* draftsFrom(bytes: Uint8Array, fileName?: string): Work<GpxDraft[]> {
   if (bytes.length > GPX_MAX_BYTES) throw new GpxRefusal('gpx_too_large');
   const document = yield* readDocument(bytes);
   const allParts = partsOf(document);
   const offered = allParts.filter(isLine).slice(0, OFFERED_PARTS);
-  const part = offered[chosen];
-  if (!part) throw new GpxRefusal('gpx_no_such_part');
-  yield 0.92;
-
-  const { points, contents } = thinned(part);
-  const heightsM = contents.map(heightM);
-  const elevGainM = climbM(heightsM);
-  yield 0.94;
-
-  const turns = findTurns(points);
-  yield 0.98;
-
   const places = document.waypoints.filter(isPlace);
-  const titleFrom = (...names: (string | undefined)[]) =>
-    names.map(name => cleanLine(name, COURSE_LIMITS.titleMax)).find(Boolean) ??
-    null;
-  // A recording's description is a diary entry, often with times in it.
-  const description = contents.some(timeText)
-    ? ''
-    : (part.labels.desc ?? document.labels.desc);
-  const warnings = [
-    part.longestGapM > QUIET_GAP_M &&
-      gpxWarning('gap_joined', Math.round(part.longestGapM)),
+  const spots = places.slice(0, COURSE_LIMITS.spots).map(toSpot);
+  const fileWarnings = [
     allParts.length > 1 && gpxWarning('parts_far_apart', allParts.length),
     document.unreadablePoints > 0 &&
       gpxWarning('points_unreadable', document.unreadablePoints),
-    points !== part.points && gpxWarning('points_thinned', points.length),
-    places.length > COURSE_LIMITS.spots &&
-      gpxWarning('spots_left_out', places.length - COURSE_LIMITS.spots),
+    places.length > spots.length &&
+      gpxWarning('spots_left_out', places.length - spots.length),
   ];
-  return {
-    title: titleFrom(
-      part.labels.name,
-      document.labels.name,
-      fileName?.replace(/\.(gpx|xml)$/i, ''),
-    ),
-    description: cleanText(description, COURSE_LIMITS.descriptionMax),
-    surface: SURFACES.find(surface => surface === part.labels.surface),
-    polyline: points,
-    elevations: elevGainM === null ? null : heightsM,
+  yield MEASURING;
+
+  const parts = offered.map(part => ({
+    title: titleFrom(part.labels.name),
     distanceM: Math.round(part.distanceM),
-    elevGainM,
-    turns,
-    spots: places.slice(0, COURSE_LIMITS.spots).map(toSpot),
-    warnings: warnings.filter(warning => warning !== false),
-    part: chosen,
-    parts: offered.map(other => ({
-      title: titleFrom(other.labels.name),
-      distanceM: Math.round(other.distanceM),
-      thumbnail: thumbnailLine(other.points),
-    })),
-  };
+    thumbnail: thumbnailLine(part.points),
+  }));
+  const drafts: GpxDraft[] = [];
+  for (const [index, part] of offered.entries()) {
+    yield MEASURING;
+    const { points, contents } = thinned(part);
+    const heightsM = contents.map(heightM);
+    const elevGainM = climbM(heightsM);
+    // A recording's description is a diary entry, often with times in it.
+    const description = contents.some(timeText)
+      ? ''
+      : (part.labels.desc ?? document.labels.desc);
+    const warnings = [
+      part.longestGapM > QUIET_GAP_M &&
+        gpxWarning('gap_joined', Math.round(part.longestGapM)),
+      points !== part.points && gpxWarning('points_thinned', points.length),
+      ...fileWarnings,
+    ];
+    drafts.push({
+      title: titleFrom(
+        part.labels.name,
+        document.labels.name,
+        fileName?.replace(/\.(gpx|xml)$/i, ''),
+      ),
+      description: cleanText(description, COURSE_LIMITS.descriptionMax),
+      surface: SURFACES.find(surface => surface === part.labels.surface),
+      polyline: points,
+      elevations: elevGainM === null ? null : heightsM,
+      distanceM: Math.round(part.distanceM),
+      elevGainM,
+      turns: yield* turnsOf(points),
+      spots,
+      warnings: warnings.filter(warning => warning !== false),
+      part: index,
+      parts,
+    });
+  }
+  return drafts;
 }
+
+function* turnsOf(points: LatLng[]): Work<Turn[]> {
+  const search = searchTurns(points);
+  for (let step = search.next(); ; step = search.next()) {
+    if (step.done) return step.value;
+    yield MEASURING;
+  }
+}
+
+const titleFrom = (...names: (string | undefined)[]) =>
+  names.map(name => cleanLine(name, COURSE_LIMITS.titleMax)).find(Boolean) ??
+  null;
 
 const isLine = (part: Part) => part.points.length > 1;
 

@@ -1,0 +1,115 @@
+import { publicUserSchema } from '@route-crew/core/account/user';
+import {
+  COURSE_SOURCES,
+  SURFACES,
+  tapSchema,
+  VISIBILITIES,
+} from '@route-crew/core/course/course';
+import { SPOT_KINDS } from '@route-crew/core/course/spot';
+import { turnSchema } from '@route-crew/core/course/turn';
+import { boundsSchema } from '@route-crew/core/geo/bounds';
+import { latLngSchema, pointSchema } from '@route-crew/core/geo/point';
+import { ez } from 'express-zod-api';
+import { z } from 'zod';
+
+export const courseIdInput = z.object({ id: z.uuid().toLowerCase() });
+
+/** A key that is not even well formed opens nothing, like any wrong one. */
+export const keyInput = z.object({
+  key: z
+    .string()
+    .optional()
+    .transform(key => key?.match(/^[0-9a-f]{32}/)?.[0])
+    .describe('The key of a secret link'),
+});
+
+export const readCourseInput = courseIdInput.extend(keyInput.shape);
+
+export const bboxInput = z
+  .string()
+  .describe('west,south,east,north')
+  .transform((text, context) => {
+    const numbers = text
+      .split(',')
+      .map(part => (part.trim() ? Number(part) : NaN));
+    const [west, south, east, north] = numbers;
+    const { data: box } = boundsSchema.safeParse({ west, south, east, north });
+    if (box && numbers.length === 4 && box.south <= box.north) return box;
+    context.addIssue('Give west,south,east,north in degrees');
+    return z.NEVER;
+  });
+
+/** As in `?minDist=&surface=`. */
+const blankIsAbsent = <Schema extends z.ZodType>(schema: Schema) =>
+  z
+    .preprocess(value => (value === '' ? undefined : value), schema.optional())
+    .optional();
+
+const metres = z.coerce.number().min(0);
+const STORABLE_M = 2 ** 31 - 1;
+
+export const filterInput = z.object({
+  minDist: blankIsAbsent(metres).transform(
+    m => m && Math.min(Math.ceil(m), STORABLE_M),
+  ),
+  maxDist: blankIsAbsent(metres).transform(
+    m => m && Math.min(Math.floor(m), STORABLE_M),
+  ),
+  surface: blankIsAbsent(z.enum(SURFACES)),
+});
+
+export const spotOutput = pointSchema
+  .extend({
+    id: z.uuid(),
+    authorId: z.uuid(),
+    courseId: z.uuid().nullable(),
+    kind: z.enum(SPOT_KINDS),
+    name: z.string(),
+    createdAt: ez.dateOut(),
+  })
+  .meta({ id: 'Spot' });
+
+export const courseSummaryOutput = z
+  .object({
+    id: z.uuid(),
+    authorId: z.uuid(),
+    author: publicUserSchema,
+    title: z.string(),
+    visibility: z.enum(VISIBILITIES),
+    source: z.enum(COURSE_SOURCES),
+    surface: z.enum(SURFACES),
+    distanceM: z.int(),
+    elevGainM: z.int().nullable(),
+    start: pointSchema,
+    finish: pointSchema,
+    thumbnail: z.array(latLngSchema),
+    ratingAvg: z.number().nullable(),
+    ratingCount: z.int(),
+    hidden: z.boolean().describe('By the operator. Only its author sees it.'),
+    createdAt: ez.dateOut(),
+  })
+  .meta({ id: 'CourseSummary' });
+
+export const courseOutput = courseSummaryOutput
+  .extend({
+    description: z.string(),
+    polyline: z.array(latLngSchema),
+    turns: z.array(turnSchema),
+    elevations: z.array(z.number().nullable()).nullable(),
+    taps: z.array(tapSchema).optional().describe('For its author only'),
+    spots: z.array(spotOutput).describe('Its own spots, as PATCH takes them'),
+    spotsAlong: z
+      .array(spotOutput.extend({ marksM: z.array(z.int()) }))
+      .describe('Its own and public spots on the way, in the order met'),
+    saved: z.boolean(),
+    myRating: z.int().nullable(),
+    canRate: z.boolean(),
+    shareUrl: z
+      .string()
+      .nullable()
+      .describe(
+        'Null for a private course, unless the caller knows its secret link',
+      ),
+    updatedAt: ez.dateOut(),
+  })
+  .meta({ id: 'Course' });

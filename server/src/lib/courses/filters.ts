@@ -1,0 +1,25 @@
+import type { Surface } from '@route-crew/core/course/course';
+import type { Bounds } from '@route-crew/core/geo/bounds';
+import { and, eq, gte, lte, sql } from 'drizzle-orm';
+import { courses } from '../db/schema/courses.ts';
+import { within } from './boxes.ts';
+
+export interface CourseFilter {
+  bbox?: Bounds | undefined;
+  /** Whole metres; both ends count. */
+  minDist?: number | undefined;
+  maxDist?: number | undefined;
+  surface?: Surface | undefined;
+}
+
+export const startPoint = sql`point(${courses.startLng}, ${courses.startLat})`;
+
+/** The listed courses that pass a filter. */
+export const passing = ({ bbox, minDist, maxDist, surface }: CourseFilter) =>
+  and(
+    sql`${courses.listed}`,
+    bbox && within(startPoint, bbox),
+    minDist === undefined ? undefined : gte(courses.distanceM, minDist),
+    maxDist === undefined ? undefined : lte(courses.distanceM, maxDist),
+    surface && eq(courses.surface, surface),
+  );

@@ -1,0 +1,53 @@
+import { XP_FOR_COURSE } from '@route-crew/core/xp/amounts';
+import { and, eq } from 'drizzle-orm';
+import { courses, type CourseRow } from '../db/schema/courses.ts';
+import type { Tx } from '../db/types.ts';
+import { lockUser } from '../users/users.ts';
+import { grantXp, reverseXp } from '../xp/ledger.ts';
+import { countOnMap } from './cells.ts';
+import { countPublications } from './daily-limit.ts';
+
+const MAP_FIELDS = [
+  'listed',
+  'startLat',
+  'startLng',
+  'surface',
+  'distanceM',
+] as const;
+
+/**
+ * Brings the daily limit, the author's XP and the map's counts into step with
+ * a change to a course; null stands for before it was made or after it is deleted.
+ * Call it last: a whole country shares the largest cell's lock.
+ */
+export async function followChange(
+  tx: Tx,
+  before: CourseRow | null,
+  after: CourseRow | null,
+): Promise<void> {
+  if (MAP_FIELDS.every(field => before?.[field] === after?.[field])) return;
+  const earning = ({ authorId, id }: CourseRow) =>
+    ({ userId: authorId, reason: 'course', refId: id }) as const;
+
+  if (after?.listed && !before?.listed) {
+    // The operator showing a course again is not its author's doing.
+    if (!before?.hiddenAt)
+      await countPublications(tx, after.authorId, 'course', [after.id]);
+    await grantXp(tx, { ...earning(after), amount: XP_FOR_COURSE });
+  }
+  if (before?.listed && !after?.listed) await reverseXp(tx, earning(before));
+
+  if (before?.listed) await countOnMap(tx, before, -1);
+  if (after?.listed) await countOnMap(tx, after, 1);
+}
+
+/** Call it in the transaction that deletes an account. The database removes the rest of its courses. */
+export async function takeCoursesOffMap(tx: Tx, userId: string): Promise<void> {
+  await lockUser(tx, userId);
+  const withdrawn = await tx
+    .update(courses)
+    .set({ visibility: 'private' })
+    .where(and(eq(courses.authorId, userId), eq(courses.listed, true)))
+    .returning();
+  for (const course of withdrawn) await countOnMap(tx, course, -1);
+}

@@ -1,0 +1,86 @@
+import { and, arrayContains, desc, inArray, sql } from 'drizzle-orm';
+import { courses } from '../db/schema/courses.ts';
+import type { Db } from '../db/types.ts';
+import { fromMiddle } from './boxes.ts';
+import { passing, startPoint, type CourseFilter } from './filters.ts';
+import { selectSummaries } from './summaries.ts';
+
+/** A common word matches without end, so only this many matches are ranked. */
+const RANKED_MATCHES = 500;
+
+/** Without case, width or accents. Hangul comes apart here and is put together again. */
+const wordsOf = (text: string): string[] =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .split(/[\s\p{P}]+/u)
+    .filter(Boolean);
+
+function pairsOf(word: string): string[] {
+  const letters = [...word];
+  return letters.slice(1).map((letter, i) => letters[i] + letter);
+}
+
+/**
+ * What a title is found by: its letters and their pairs, since a Korean word is
+ * often two letters long. Spaces are dropped, as Korean writers place them freely.
+ */
+export function searchColumns(title: string) {
+  const searchText = wordsOf(title).join('');
+  return {
+    searchText,
+    searchGrams: [...new Set([...searchText, ...pairsOf(searchText)])],
+  };
+}
+
+/** Listed courses whose title holds every word of `q`, closest match first. */
+async function byTitle(db: Db, q: string, filter: CourseFilter, limit: number) {
+  const words = wordsOf(q);
+  if (words.length === 0) return [];
+  const grams = words.flatMap(word =>
+    [...word].length > 1 ? pairsOf(word) : word,
+  );
+  const matches = db
+    .select({ id: courses.id, searchText: courses.searchText })
+    .from(courses)
+    .where(
+      and(
+        passing(filter),
+        arrayContains(courses.searchGrams, grams),
+        ...words.map(word => sql`strpos(${courses.searchText}, ${word}) > 0`),
+      ),
+    )
+    .limit(RANKED_MATCHES)
+    .as('matches');
+  const closeness = (text: unknown) => [
+    desc(sql`starts_with(${text}, ${words.join('')})`),
+    sql`length(${text})`,
+  ];
+  const best = db
+    .select({ id: matches.id })
+    .from(matches)
+    .orderBy(...closeness(matches.searchText), matches.id)
+    .limit(limit);
+  return selectSummaries(db)
+    .where(inArray(courses.id, best))
+    .orderBy(...closeness(courses.searchText), courses.id);
+}
+
+/** By title, or with no `q` the courses nearest the middle of the box. */
+export async function searchCourses(
+  db: Db,
+  {
+    q,
+    limit,
+    ...filter
+  }: CourseFilter & { q?: string | undefined; limit: number },
+) {
+  if (q) return byTitle(db, q, filter, limit);
+  if (!filter.bbox) return [];
+  return selectSummaries(db)
+    .where(passing(filter))
+    .orderBy(fromMiddle(startPoint, filter.bbox))
+    .limit(limit);
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import type { SpotInput } from '@route-crew/core/course/spot';
+import { eq } from 'drizzle-orm';
+import { createdIds } from '../db/schema/created-ids.ts';
+import { spots } from '../db/schema/spots.ts';
+import type { Tx } from '../db/types.ts';
+import { addSpots, removeSpots } from './write.ts';
+
+const same = (a: SpotInput, b: SpotInput) =>
+  a.kind === b.kind && a.lat === b.lat && a.lng === b.lng && a.name === b.name;
+
+/**
+ * Makes these the course's spots. One that it has already, by id or else by
+ * content, keeps its XP and does not count against the daily limit again.
+ */
+export async function setCourseSpots(
+  tx: Tx,
+  course: { id: string; authorId: string },
+  wanted: SpotInput[],
+): Promise<void> {
+  const held = await tx
+    .select()
+    .from(spots)
+    .where(eq(spots.courseId, course.id));
+  const unmatched = new Set(held);
+  const withoutId: SpotInput[] = [];
+  for (const spot of wanted) {
+    const known = held.find(({ id }) => id === spot.id);
+    if (known) unmatched.delete(known);
+    else withoutId.push(spot);
+    if (known && !same(known, spot))
+      await tx.update(spots).set(spot).where(eq(spots.id, known.id));
+  }
+  const added = [];
+  for (const spot of withoutId) {
+    const twin = unmatched.values().find(other => same(other, spot));
+    if (twin) unmatched.delete(twin);
+    else
+      added.push({
+        ...spot,
+        id: await claimId(tx, course.authorId, spot.id),
+        courseId: course.id,
+      });
+  }
+  await removeSpots(
+    tx,
+    course.authorId,
+    [...unmatched].map(spot => spot.id),
+  );
+  await addSpots(tx, course.authorId, added);
+}
+
+/** A draft may carry a spot's id from another course. That is no reason to refuse the save. */
+async function claimId(
+  tx: Tx,
+  creatorId: string,
+  id: string = randomUUID(),
+): Promise<string> {
+  const taken = (await tx.$count(spots, eq(spots.id, id))) > 0;
+  const claimed = taken
+    ? []
+    : await tx
+        .insert(createdIds)
+        .values({ id, kind: 'spot', creatorId })
+        .onConflictDoNothing()
+        .returning();
+  return claimed.length > 0 ? id : claimId(tx, creatorId);
+}

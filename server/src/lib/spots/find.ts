@@ -1,0 +1,98 @@
+import { ALONG_M, spotsAlong } from '@route-crew/core/course/spots-along';
+import {
+  boundsAround,
+  boundsOf,
+  type Bounds,
+} from '@route-crew/core/geo/bounds';
+import { measureLine, sliceLine } from '@route-crew/core/geo/line';
+import type { LatLng } from '@route-crew/core/geo/point';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { fromMiddle, within } from '../courses/boxes.ts';
+import { courses } from '../db/schema/courses.ts';
+import { spots, type Spot } from '../db/schema/spots.ts';
+import type { Db } from '../db/types.ts';
+import { pageByTime, type PageQuery } from '../paging.ts';
+
+const MOST_IN_BOX = 200;
+const MOST_NEAR_COURSE = 500;
+const MOST_ALONG = 100;
+
+const place = sql`point(${spots.lng}, ${spots.lat})`;
+
+/** Spots on their own or on a listed course, and the user's own. */
+export const visibleTo = (userId?: string) =>
+  or(
+    isNull(spots.courseId),
+    userId ? eq(spots.authorId, userId) : undefined,
+    sql`(select ${courses.listed} from ${courses} where ${eq(courses.id, spots.courseId)})`,
+  );
+
+/** A copied course repeats the spots of its original. The first of each is kept. */
+const distinct = (found: Spot[]) =>
+  Map.groupBy(found, ({ kind, lat, lng }) => `${kind} ${lat} ${lng}`)
+    .values()
+    .map(([first]) => first!)
+    .toArray();
+
+/** Those nearest the middle of the box. */
+export const spotsInBox = async (db: Db, box: Bounds, userId?: string) =>
+  distinct(
+    await db
+      .select()
+      .from(spots)
+      .where(and(within(place, box), visibleTo(userId)))
+      .orderBy(fromMiddle(place, box))
+      .limit(MOST_IN_BOX),
+  );
+
+export async function listOwnSpots(db: Db, userId: string, query: PageQuery) {
+  const page = pageByTime(spots.createdAt, spots.id, query);
+  const rows = await db
+    .select()
+    .from(spots)
+    .where(and(eq(spots.authorId, userId), page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  const { items, nextCursor } = page.cut(rows, row => [row.createdAt, row.id]);
+  return { spots: items, nextCursor };
+}
+
+export const ownSpotsOf = (db: Db, courseId: string) =>
+  db
+    .select()
+    .from(spots)
+    .where(eq(spots.courseId, courseId))
+    .orderBy(spots.createdAt, spots.name, spots.id);
+
+/** A course's own spots, and all that it passes: its own and anyone's public ones. */
+export async function spotsOfCourse(
+  db: Db,
+  course: { id: string; polyline: LatLng[] },
+) {
+  const own = await ownSpotsOf(db, course.id);
+  const near = await db
+    .select()
+    .from(spots)
+    .where(and(within(place, ...corridor(course.polyline)), visibleTo()))
+    .limit(MOST_NEAR_COURSE);
+  let room = MOST_ALONG - own.length;
+  return {
+    spots: own,
+    spotsAlong: spotsAlong(course.polyline, distinct([...own, ...near])).filter(
+      spot => spot.courseId === course.id || room-- > 0,
+    ),
+  };
+}
+
+/** A chain of boxes along a line, which holds far less of a city than one box around it. */
+function corridor(polyline: LatLng[]): Bounds[] {
+  const line = measureLine(polyline);
+  const links = Math.min(64, Math.ceil(line.lengthM / 500));
+  const linkM = line.lengthM / links;
+  return Array.from({ length: links }, (_, i) => {
+    const box = boundsOf(sliceLine(line, i * linkM, (i + 1) * linkM));
+    const { west, south } = boundsAround([box.south, box.west], ALONG_M);
+    const { east, north } = boundsAround([box.north, box.east], ALONG_M);
+    return { west, south, east, north };
+  });
+}
