@@ -23,7 +23,7 @@ function hashSources(): string {
   const hash = createHash('sha256');
   const files = globSync(
     [
-      'app/{src,assets,public,modules}/**',
+      'app/{src,assets,public,modules,web}/**',
       'app/*.{ts,js,json}',
       'core/src/**',
       'package-lock.json',
@@ -39,6 +39,18 @@ function hashSources(): string {
       hash.update(file).update(readFileSync(join(root, file)));
   }
   return hash.digest('hex');
+}
+
+async function addServiceWorker() {
+  const { build } = await import('esbuild');
+  const files = globSync('**/*.{html,js,mjs,css,ttf,png,ico,wav}', { cwd: building });
+  await build({
+    entryPoints: [join(root, 'app/web/service-worker.ts')],
+    outdir: building,
+    format: 'iife',
+    minify: true,
+    define: { BUILD: JSON.stringify({ id: sources, files }) },
+  });
 }
 
 const sources = hashSources();
@@ -72,6 +84,7 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== sources) {
     installed('maplibre-gl/dist/maplibre-gl-worker.mjs'),
     join(building, 'maplibre/maplibre-gl-worker.mjs'),
   );
+  await addServiceWorker();
   rmSync(built, { recursive: true, force: true });
   renameSync(building, built);
   writeFileSync(stamp, sources);

@@ -1,6 +1,7 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,12 +9,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { useRestoredStore } from '~/hooks/use-restored-store';
 import { Router } from '~/lib/nav/router';
+import { keepAppOffline } from '~/lib/offline-shell';
 import { queryClient } from '~/lib/react-query/client';
 import { store } from '~/store';
 import { CrashView } from '~/views/components/crash-view';
 import { Notices } from '~/views/components/notices';
 
 export function Root() {
+  useEffect(() => keepAppOffline(), []);
   if (!useRestoredStore()) return null;
   return (
     <StoreProvider store={store}>
