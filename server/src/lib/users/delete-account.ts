@@ -1,0 +1,15 @@
+import { eq } from 'drizzle-orm';
+import { prepareAppleRevocation } from '../auth/apple.ts';
+import { users } from '../db/schema/users.ts';
+import type { Services } from '../services.ts';
+import { lockUser } from './users.ts';
+
+/** Removes everything of the user's, or nothing. What is not settled here goes by foreign key. */
+export async function deleteAccount(services: Services, userId: string): Promise<void> {
+  const revokeApple = await prepareAppleRevocation(services, userId);
+  await services.db.transaction(async tx => {
+    await lockUser(tx, userId);
+    await tx.delete(users).where(eq(users.id, userId));
+  });
+  await revokeApple();
+}
