@@ -43,7 +43,9 @@ function hashSources(): string {
 
 async function addServiceWorker() {
   const { build } = await import('esbuild');
-  const files = globSync('**/*.{html,js,mjs,css,ttf,png,ico,wav}', { cwd: building });
+  const files = globSync('**/*.{html,js,mjs,css,ttf,png,ico,wav}', {
+    cwd: building,
+  });
   await build({
     entryPoints: [join(root, 'app/web/service-worker.ts')],
     outdir: building,

@@ -10,7 +10,12 @@ const files = new Set(BUILD.files.map(file => new URL(file, scope).href));
 const PAGE_WAIT_MS = 3000;
 
 self.addEventListener('install', event => {
-  event.waitUntil(caches.open(BUILD.id).then(cache => cache.addAll([...files])).then(() => self.skipWaiting()));
+  event.waitUntil(
+    caches
+      .open(BUILD.id)
+      .then(cache => cache.addAll([...files]))
+      .then(() => self.skipWaiting()),
+  );
 });
 
 self.addEventListener('activate', event => {
@@ -20,19 +25,33 @@ self.addEventListener('activate', event => {
 self.addEventListener('fetch', event => {
   const { request } = event;
   if (request.mode === 'navigate') event.respondWith(openPage(request));
-  else if (files.has(request.url)) event.respondWith(caches.match(request.url, { ignoreVary: true }).then(kept => kept ?? fetch(request)));
+  else if (files.has(request.url))
+    event.respondWith(
+      caches
+        .match(request.url, { ignoreVary: true })
+        .then(kept => kept ?? fetch(request)),
+    );
 });
 
 async function dropOlderBuilds() {
-  for (const name of await caches.keys()) if (name !== BUILD.id) await caches.delete(name);
+  for (const name of await caches.keys())
+    if (name !== BUILD.id) await caches.delete(name);
 }
 
 /** The network comes first, so that a new release shows on the next visit. */
 async function openPage(request: Request): Promise<Response> {
-  const kept = await caches.match(new URL('index.html', scope), { ignoreVary: true });
+  const kept = await caches.match(new URL('index.html', scope), {
+    ignoreVary: true,
+  });
   if (!kept) return fetch(request);
-  const fresh = fetch(request).then(response => (response.status < 500 ? response : kept), () => kept);
-  return Promise.race([fresh, new Promise<Response>(resolve => setTimeout(resolve, PAGE_WAIT_MS, kept))]);
+  const fresh = fetch(request).then(
+    response => (response.status < 500 ? response : kept),
+    () => kept,
+  );
+  return Promise.race([
+    fresh,
+    new Promise<Response>(resolve => setTimeout(resolve, PAGE_WAIT_MS, kept)),
+  ]);
 }
 
 export {};

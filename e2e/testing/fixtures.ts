@@ -11,7 +11,8 @@ export { CITY } from './server.ts';
 export const spoken = page => page.evaluate(() => window.spokenSentences);
 
 /** For a page opened with `serviceWorkers: 'allow'`: waits until it would open with no network. */
-export const offlineReady = page => page.waitForFunction(() => navigator.serviceWorker.controller);
+export const offlineReady = page =>
+  page.waitForFunction(() => navigator.serviceWorker.controller);
 
 /** Headless Chromium has no voices, so each sentence is noted and ends at once. */
 function noteSpeech() {

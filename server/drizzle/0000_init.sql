@@ -1,3 +1,14 @@
+CREATE TABLE "body_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"height_cm" double precision NOT NULL,
+	"weight_kg" double precision NOT NULL,
+	"body_fat_pct" double precision,
+	"muscle_kg" double precision,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "course_cells" (
 	"level" integer NOT NULL,
 	"x" integer NOT NULL,
@@ -226,6 +237,7 @@ CREATE TABLE "xp_events" (
 	CONSTRAINT "xp_events_refId_reason_unique" UNIQUE("ref_id","reason")
 );
 --> statement-breakpoint
+ALTER TABLE "body_entries" ADD CONSTRAINT "body_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "course_lines" ADD CONSTRAINT "course_lines_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "course_ratings" ADD CONSTRAINT "course_ratings_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "course_ratings" ADD CONSTRAINT "course_ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -253,6 +265,7 @@ ALTER TABLE "spots" ADD CONSTRAINT "spots_author_id_users_id_fk" FOREIGN KEY ("a
 ALTER TABLE "spots" ADD CONSTRAINT "spots_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_is_staff_of_station_id_stations_id_fk" FOREIGN KEY ("is_staff_of_station_id") REFERENCES "public"."stations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_events" ADD CONSTRAINT "xp_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "body_entries_user_id_date_created_at_id_index" ON "body_entries" USING btree ("user_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "course_ratings_user_id_index" ON "course_ratings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "course_reports_user_id_index" ON "course_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "course_reports_created_at_index" ON "course_reports" USING btree ("created_at");--> statement-breakpoint

@@ -8,7 +8,7 @@ import {
   saveSessionToken,
 } from '~/lib/session-token';
 import { store } from '~/store';
-import { signedOut } from '~/store/account-events';
+import { accountDeleted, signedOut } from '~/store/account-events';
 import { session } from '~/store/session';
 
 export async function beginSession({
@@ -35,9 +35,15 @@ export async function endSession(): Promise<void> {
 export async function signOut(): Promise<void> {
   const token = await readSessionToken();
   await endSession();
-  await http
+  void http
     .POST('/auth/sign-out', { headers: { authorization: `Bearer ${token}` } })
     .catch(() => {});
+}
+
+export async function deleteAccount(userId: string): Promise<void> {
+  await http.DELETE('/me');
+  store.dispatch(accountDeleted({ userId }));
+  await endSession();
 }
 
 whenSessionEnds(() => void endSession());

@@ -27,7 +27,10 @@ export const createBodyEntry = signedIn.build({
 export const listBodyEntries = signedIn.build({
   summary: 'My body entries, latest first',
   input: pageQuery,
-  output: z.object({ entries: z.array(entryOutput), nextCursor: nextCursorSchema }),
+  output: z.object({
+    entries: z.array(entryOutput),
+    nextCursor: nextCursorSchema,
+  }),
   handler: ({ input, ctx }) => listEntries(ctx.db, ctx.user.id, input),
 });
 

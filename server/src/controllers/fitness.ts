@@ -18,5 +18,7 @@ export const getFitness = signedIn.build({
       })
       .nullable(),
   }),
-  handler: async ({ ctx }) => ({ estimate: await estimateFitness(ctx.db, ctx.user.id) }),
+  handler: async ({ ctx }) => ({
+    estimate: await estimateFitness(ctx.db, ctx.user.id),
+  }),
 });

@@ -1,5 +1,4 @@
 import { accountArea } from './areas/account';
-import { bodyArea } from './areas/body';
 import { coursesArea } from './areas/courses';
 import { crewsArea } from './areas/crews';
 import { editorArea } from './areas/editor';
@@ -10,7 +9,6 @@ import type { Area } from './area';
 
 export const areas: Area<unknown>[] = [
   accountArea,
-  bodyArea,
   coursesArea,
   crewsArea,
   editorArea,

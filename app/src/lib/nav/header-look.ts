@@ -6,6 +6,6 @@ export const headerLook = ({ colors }: Theme) =>
     headerTintColor: colors.onBrand,
     headerTitleAlign: 'center',
     // Large and bold, as white on this orange needs.
-    headerTitleStyle: { fontSize: 19, fontWeight: '700' },
+    headerTitleStyle: { fontFamily: 'System', fontSize: 19, fontWeight: '700' },
     headerShadowVisible: false,
   }) as const;

@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AccountRoutes } from './areas/account';
-import type { BodyRoutes } from './areas/body';
 import type { CoursesRoutes } from './areas/courses';
 import type { CrewsRoutes } from './areas/crews';
 import type { EditorRoutes } from './areas/editor';
@@ -16,7 +15,6 @@ export type TabRoutes = Record<
 export type Routes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 } & AccountRoutes &
-  BodyRoutes &
   CoursesRoutes &
   CrewsRoutes &
   EditorRoutes &

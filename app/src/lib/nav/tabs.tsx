@@ -49,7 +49,12 @@ export function Tabs() {
         },
         tabBarActiveTintColor: colors.onBrand,
         tabBarInactiveTintColor: colors.onBrand,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarActiveBackgroundColor: colors.chosenTab,
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: 12,
+          lineHeight: 16,
+        },
       }}
     >
       {tabs.map(({ name, scene, title, icon }) => (

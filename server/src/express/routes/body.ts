@@ -1,5 +1,9 @@
 import { deleteMe } from '../../controllers/account-deletion.ts';
-import { createBodyEntry, deleteBodyEntry, listBodyEntries } from '../../controllers/body-entries.ts';
+import {
+  createBodyEntry,
+  deleteBodyEntry,
+  listBodyEntries,
+} from '../../controllers/body-entries.ts';
 import { getFitness } from '../../controllers/fitness.ts';
 import type { Routes } from '../endpoints.ts';
 

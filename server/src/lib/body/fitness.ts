@@ -1,4 +1,8 @@
-import { COOPER_METHOD, cooperVo2max, FITNESS_WINDOW_DAYS } from '@route-crew/core/body/fitness';
+import {
+  COOPER_METHOD,
+  cooperVo2max,
+  FITNESS_WINDOW_DAYS,
+} from '@route-crew/core/body/fitness';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, desc, eq, gte, isNotNull } from 'drizzle-orm';
 import { runs } from '../db/schema/runs.ts';
@@ -7,11 +11,23 @@ import type { Db } from '../db/types.ts';
 /** Worked out on each request from the runs' stored bests, so that it follows deletions and the calendar. */
 export async function estimateFitness(db: Db, userId: string) {
   const now = new Date();
-  const since = new Date(now.getTime() - FITNESS_WINDOW_DAYS * millisecondsInDay);
+  const since = new Date(
+    now.getTime() - FITNESS_WINDOW_DAYS * millisecondsInDay,
+  );
   const [best] = await db
-    .select({ id: runs.id, startedAt: runs.startedAt, distanceM: runs.best12MinM })
+    .select({
+      id: runs.id,
+      startedAt: runs.startedAt,
+      distanceM: runs.best12MinM,
+    })
     .from(runs)
-    .where(and(eq(runs.userId, userId), gte(runs.startedAt, since), isNotNull(runs.best12MinM)))
+    .where(
+      and(
+        eq(runs.userId, userId),
+        gte(runs.startedAt, since),
+        isNotNull(runs.best12MinM),
+      ),
+    )
     .orderBy(desc(runs.best12MinM), desc(runs.startedAt))
     .limit(1);
   if (!best?.distanceM) return null;

@@ -5,7 +5,10 @@ import type { Services } from '../services.ts';
 import { lockUser } from './users.ts';
 
 /** Removes everything of the user's, or nothing. What is not settled here goes by foreign key. */
-export async function deleteAccount(services: Services, userId: string): Promise<void> {
+export async function deleteAccount(
+  services: Services,
+  userId: string,
+): Promise<void> {
   const revokeApple = await prepareAppleRevocation(services, userId);
   await services.db.transaction(async tx => {
     await lockUser(tx, userId);

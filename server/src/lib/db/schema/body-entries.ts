@@ -1,4 +1,10 @@
-import { date, doublePrecision, index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  doublePrecision,
+  index,
+  pgTable,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instantNow, primaryId } from '../columns.ts';
 import { users } from './users.ts';
 

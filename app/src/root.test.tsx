@@ -1,0 +1,116 @@
+import { signInAsync } from 'expo-apple-authentication';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
+import { fakeServer, refusal } from './testing/fake-server';
+import { renderApp, USER } from './testing/render-app';
+
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  signInAsync: jest.fn(),
+  AppleAuthenticationButton: require('react-native').Pressable,
+}));
+
+const config = providers => ({
+  sample: false,
+  publicUrl: 'http://localhost:4000',
+  providers: { apple: false, google: null, ...providers },
+});
+
+beforeEach(() => jest.useFakeTimers());
+
+it('opens every tab with no network', async () => {
+  fakeServer({});
+  await renderApp();
+  for (const tab of ['Courses', 'Crews', 'Run', 'Body', 'Me']) {
+    await fireEvent.press(await screen.findByLabelText(tab));
+    expect(screen.queryByText('This screen stopped working')).toBeNull();
+  }
+  expect(screen.getByText('1,020 XP')).toBeTruthy();
+  expect(
+    await screen.findByText(
+      'The server cannot be reached. Check your connection.',
+    ),
+  ).toBeTruthy();
+});
+
+it('keeps the token in the keychain, readable while the phone is locked', async () => {
+  fakeServer({
+    'GET /config': config(),
+    'POST /auth/email': { token: 'fresh', user: USER },
+    'GET /me': USER,
+  });
+  await renderApp(null);
+  await fireEvent.changeText(await screen.findByLabelText('Email'), USER.email);
+  await fireEvent.changeText(screen.getByLabelText('Password'), 'long enough');
+  expect(screen.queryByLabelText(/^Continue with/)).toBeNull();
+  await fireEvent.press(screen.getByLabelText('Sign in'));
+  await screen.findByLabelText('Me');
+  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(
+    'session-token',
+    'fresh',
+    { keychainAccessible: 'after-first-unlock' },
+  );
+});
+
+it('signs out on a 401', async () => {
+  fakeServer({ 'GET /me': () => refusal(401, 'not_signed_in') });
+  await renderApp();
+  await screen.findByLabelText('Password');
+  expect(await SecureStore.getItemAsync('session-token')).toBeNull();
+});
+
+it('gives up on a silent server after 15 seconds, and offers a retry', async () => {
+  fakeServer({
+    'GET /me': ({ signal }) =>
+      new Promise((_, reject) => signal.addEventListener('abort', reject)),
+  });
+  await renderApp();
+  await fireEvent.press(await screen.findByLabelText('Me'));
+  await act(() => jest.advanceTimersByTimeAsync(14_000));
+  expect(
+    screen.queryByText('The server is taking too long to answer.'),
+  ).toBeNull();
+  await act(() => jest.advanceTimersByTimeAsync(1_100));
+  expect(
+    screen.getByText('The server is taking too long to answer.'),
+  ).toBeTruthy();
+  expect(screen.getByLabelText('Retry')).toBeTruthy();
+});
+
+it("hands the server the provider's token, and offers Apple on iOS alone", async () => {
+  const calls = fakeServer({
+    'GET /config': config({
+      apple: true,
+      google: { webClientId: 'web', iosClientId: 'ios' },
+    }),
+    'POST /auth/nonce': { nonce: 'once' },
+    'POST /auth/oauth': { token: 'fresh', user: USER },
+  });
+  signInAsync.mockImplementation(async ({ nonce }) => ({
+    identityToken: `apple-${nonce}`,
+    authorizationCode: 'code',
+  }));
+  GoogleSignin.signIn.mockResolvedValue({
+    type: 'success',
+    data: { idToken: 'google-token' },
+  });
+  await renderApp(null);
+
+  const google = await screen.findByLabelText('Continue with Google');
+  await fireEvent.press(
+    screen.queryByLabelText('Continue with Apple') ?? google,
+  );
+  await screen.findByLabelText('Me');
+  expect(calls.find(({ route }) => route === 'POST /auth/oauth').body).toEqual(
+    Platform.select({
+      ios: {
+        provider: 'apple',
+        idToken: 'apple-once',
+        authorizationCode: 'code',
+      },
+      android: { provider: 'google', idToken: 'google-token' },
+    }),
+  );
+});

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useNavigation } from '~/hooks/use-navigation';
+import { useSettings } from '~/hooks/use-settings';
+import { useTheme } from '~/hooks/use-theme';
+import { settings, type Settings } from '~/store/settings';
+import { ChipChoice } from '~/views/components/chip-choice';
+import { ListRow } from '~/views/components/list-row';
+import { Screen } from '~/views/components/screen';
+import { SectionHeader } from '~/views/components/section-header';
+import { SwitchRow } from '~/views/components/switch-row';
+import { AccountRows } from './account-rows';
+
+export function SettingsScene() {
+  const { t } = useTranslation();
+  const { colors, space } = useTheme();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const current = useSettings();
+  const bind = <Name extends keyof Settings>(name: Name) => ({
+    value: current[name],
+    onChange: (value: Settings[Name]) =>
+      void dispatch(settings.actions.changed({ [name]: value })),
+  });
+
+  return (
+    <Screen>
+      <SectionHeader title={t('Voice')} />
+      <SwitchRow
+        title={t('Voice cues')}
+        subtitle={t('Turns, off-course warnings and the summary')}
+        {...bind('voiceCues')}
+      />
+      <SwitchRow
+        title={t('Spoken splits')}
+        subtitle={t('Your pace after each kilometre or mile')}
+        {...bind('spokenSplits')}
+      />
+      <SectionHeader title={t('Display')} />
+      <View
+        style={{
+          padding: space.m,
+          gap: space.s,
+          backgroundColor: colors.surface,
+          borderBottomWidth: 1,
+          borderColor: colors.border,
+        }}
+      >
+        <ChipChoice
+          label={t('Units')}
+          {...bind('units')}
+          options={[
+            { value: 'km', label: t('Kilometres') },
+            { value: 'mi', label: t('Miles') },
+          ]}
+        />
+        <ChipChoice
+          label={t('Language')}
+          {...bind('language')}
+          options={[
+            { value: null, label: t('As the device') },
+            { value: 'en', label: 'English' },
+            { value: 'ko', label: '한국어' },
+          ]}
+        />
+        <ChipChoice
+          label={t('Text size')}
+          {...bind('textScale')}
+          options={[
+            { value: 1, label: t('Standard') },
+            { value: 1.15, label: t('Large') },
+            { value: 1.3, label: t('Largest') },
+          ]}
+        />
+      </View>
+      <SectionHeader title={t('Devices')} />
+      <ListRow
+        icon="watch-outline"
+        title={t('Watches')}
+        subtitle={t('Pair or remove a Wear OS watch')}
+        onPress={() => navigation.navigate('Watches')}
+      />
+      <SectionHeader title={t('Account')} />
+      <AccountRows />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  MIN_PASSWORD_LENGTH,
+  passwordChangeSchema,
+} from '@route-crew/core/account/credentials';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { api } from '~/lib/react-query/api';
+import { showToast } from '~/store/toast';
+import { Button } from '~/views/components/button';
+import { FormInput } from '~/views/components/form-input';
+import { MutationBanner } from '~/views/components/retry-banner';
+import { Sheet } from '~/views/components/sheet';
+
+export function PasswordSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const change = api.useMutation('put', '/me/password', {
+    onSuccess: () => {
+      showToast(t('Password changed. Your other devices are signed out.'));
+      onClose();
+    },
+  });
+  const submit = handleSubmit(body => change.mutate({ body }));
+  const secret = {
+    control,
+    secureTextEntry: true,
+    autoCapitalize: 'none',
+  } as const;
+  const rule = t('Use at least {{least}} characters.', {
+    least: MIN_PASSWORD_LENGTH,
+  });
+
+  return (
+    <Sheet visible title={t('Change password')} onClose={onClose}>
+      <FormInput
+        {...secret}
+        name="currentPassword"
+        label={t('Current password')}
+        invalid={t('Enter your password.')}
+        autoComplete="current-password"
+      />
+      <FormInput
+        {...secret}
+        name="newPassword"
+        label={t('New password')}
+        hint={rule}
+        invalid={rule}
+        autoComplete="new-password"
+        onSubmitEditing={() => void submit()}
+      />
+      <MutationBanner mutation={change} />
+      <Button
+        label={t('Save')}
+        busy={change.isPending}
+        onPress={() => void submit()}
+      />
+    </Sheet>
+  );
+}
