@@ -5,6 +5,7 @@ import {
   type TestServer,
 } from './server.ts';
 
+export * from './answers.ts';
 export type { Client } from './client.ts';
 export * from './server.ts';
 
