@@ -1,5 +1,10 @@
 import compression from 'compression';
-import express, { type ErrorRequestHandler, type Express } from 'express';
+import express, {
+  type ErrorRequestHandler,
+  type Express,
+  type Request,
+  type Response,
+} from 'express';
 import { attachRouting } from 'express-zod-api';
 import { notFound } from '../lib/errors.ts';
 import type { Logger } from '../lib/logger.ts';
@@ -26,6 +31,11 @@ function frameworkLogger(logger: Logger) {
   };
 }
 
+/** The library's list of types lacks vector tiles. */
+const isCompressible = (request: Request, response: Response) =>
+  response.get('Content-Type') === 'application/vnd.mapbox-vector-tile' ||
+  compression.filter(request, response);
+
 const onError: ErrorRequestHandler = (error, _request, response, _next) =>
   sendError(response, error);
 
@@ -37,7 +47,11 @@ export function createApp(services: Services, routes: Routes): Express {
   app.locals.logger = logger;
 
   if (logger.isLevelEnabled('debug')) app.use(requestLog(logger));
-  app.use(securityHeaders(settings), compression(), webApp(settings.webDir));
+  app.use(
+    securityHeaders(settings),
+    compression({ filter: isCompressible }),
+    webApp(settings.webDir),
+  );
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();

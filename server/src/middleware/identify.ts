@@ -27,9 +27,16 @@ export const identify =
   async (request, response, next) => {
     const { db, settings, requests } = services;
     const address = networkOf(request.ip ?? '');
-    requests.count(`address ${address}`, settings.addressRateLimit);
+    // One pan of the map loads dozens of tiles, so they are counted apart and need no account.
+    const isTile = request.path.startsWith('/paths/tiles/');
+    requests.count(
+      `${isTile ? 'tiles' : 'address'} ${address}`,
+      settings.addressRateLimit,
+    );
 
-    const token = request.get('authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
+    const token = isTile
+      ? undefined
+      : request.get('authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
     const isAdmin =
       !!token && !!settings.adminToken && sameToken(token, settings.adminToken);
     const caller = token && !isAdmin ? await findCaller(db, token) : undefined;

@@ -2,8 +2,12 @@ import { onTestFinished } from 'vitest';
 
 /** Opens a user's notification stream. `next` gives each event, or null once it has ended. */
 export async function openNotificationStream(url: string, token: string) {
-  const response = await fetch(`${url}/notifications/stream`, { headers: { authorization: `Bearer ${token}` } });
-  const reader = response.body!.pipeThrough(new TextDecoderStream()).getReader();
+  const response = await fetch(`${url}/notifications/stream`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  const reader = response
+    .body!.pipeThrough(new TextDecoderStream())
+    .getReader();
   onTestFinished(() => reader.cancel().catch(() => {}));
   let text = '';
 

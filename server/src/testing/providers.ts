@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import express from 'express';
-import { exportJWK, exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
+import {
+  exportJWK,
+  exportPKCS8,
+  generateKeyPair,
+  jwtVerify,
+  SignJWT,
+} from 'jose';
 
 const BUNDLE_ID = 'com.example.routecrew';
 
@@ -9,27 +15,50 @@ const BUNDLE_ID = 'com.example.routecrew';
 export async function startProviders() {
   const keys = await generateKeyPair('RS256');
   const appKey = await generateKeyPair('ES256', { extractable: true });
-  const jwk = { ...(await exportJWK(keys.publicKey)), kid: 'one', alg: 'RS256' };
+  const jwk = {
+    ...(await exportJWK(keys.publicKey)),
+    kid: 'one',
+    alg: 'RS256',
+  };
   const revoked: string[] = [];
 
-  function sign(provider: 'apple' | 'google', claims = {}, key = keys.privateKey, kid = 'one') {
+  function sign(
+    provider: 'apple' | 'google',
+    claims = {},
+    key = keys.privateKey,
+    kid = 'one',
+  ) {
     const usual = {
       apple: { iss: 'https://appleid.apple.com', aud: BUNDLE_ID },
       google: { iss: 'https://accounts.google.com', aud: 'web-client' },
     }[provider];
     const exp = Math.floor(Date.now() / 1000) + 3600;
-    return new SignJWT({ ...usual, sub: 'someone', jti: randomUUID(), exp, ...claims })
+    return new SignJWT({
+      ...usual,
+      sub: 'someone',
+      jti: randomUUID(),
+      exp,
+      ...claims,
+    })
       .setProtectedHeader({ alg: 'RS256', kid })
       .sign(key);
   }
 
   const asOurApp = async ({ body }, _response, next) => {
-    const { protectedHeader } = await jwtVerify(body.client_secret, appKey.publicKey, {
-      issuer: 'TEAM',
-      subject: body.client_id,
-      audience: 'https://appleid.apple.com',
-    });
-    next(protectedHeader.kid === 'KEY' && body.client_id === BUNDLE_ID ? undefined : new Error('invalid_client'));
+    const { protectedHeader } = await jwtVerify(
+      body.client_secret,
+      appKey.publicKey,
+      {
+        issuer: 'TEAM',
+        subject: body.client_id,
+        audience: 'https://appleid.apple.com',
+      },
+    );
+    next(
+      protectedHeader.kid === 'KEY' && body.client_id === BUNDLE_ID
+        ? undefined
+        : new Error('invalid_client'),
+    );
   };
 
   // An authorization code here is "code-of-SUBJECT".
@@ -37,9 +66,14 @@ export async function startProviders() {
     .use(express.urlencoded())
     .get('/keys', (_request, response) => response.json({ keys: [jwk] }))
     .post('/token', asOurApp, async ({ body }, response) => {
-      const sub = body.grant_type === 'authorization_code' && body.code.match(/^code-of-(.+)/)?.[1];
+      const sub =
+        body.grant_type === 'authorization_code' &&
+        body.code.match(/^code-of-(.+)/)?.[1];
       if (!sub) return response.status(400).json({ error: 'invalid_grant' });
-      response.json({ refresh_token: `refresh-of-${sub}`, id_token: await sign('apple', { sub }) });
+      response.json({
+        refresh_token: `refresh-of-${sub}`,
+        id_token: await sign('apple', { sub }),
+      });
     })
     .post('/revoke', asOurApp, ({ body }, response) => {
       revoked.push(body.token);

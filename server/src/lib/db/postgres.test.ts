@@ -3,7 +3,14 @@ import { sql } from 'drizzle-orm';
 import { startPostgres } from '../../../../scripts/postgres.ts';
 import { postgresUrl } from '../../testing/database.ts';
 import { openNotificationStream } from '../../testing/event-stream.ts';
-import { atOnce, countStatuses, refusal, setClock, startTestServer, type TestServer } from '../../testing/index.ts';
+import {
+  atOnce,
+  countStatuses,
+  refusal,
+  setClock,
+  startTestServer,
+  type TestServer,
+} from '../../testing/index.ts';
 import { notify } from '../notifications/inbox.ts';
 import { isDatabaseAway } from './errors.ts';
 import { lock, tryLock } from './locks.ts';
@@ -11,82 +18,114 @@ import { lock, tryLock } from './locks.ts';
 const patiently = { timeout: 20_000 };
 
 // It halts its database, so it starts one of its own.
-describe.runIf(postgresUrl)('servers that start together on one PostgreSQL', () => {
-  let postgres;
-  let servers: TestServer[] = [];
+describe.runIf(postgresUrl)(
+  'servers that start together on one PostgreSQL',
+  () => {
+    let postgres;
+    let servers: TestServer[] = [];
 
-  beforeAll(async () => {
-    postgres = await startPostgres();
-    const env = { DATABASE_URL: postgres.url, LOG_LEVEL: 'silent' };
-    servers = await atOnce(3, () => startTestServer({ env }));
-  });
-  afterAll(async () => {
-    await Promise.all(servers.map(server => server.stop()));
-    await postgres.stop();
-  });
+    beforeAll(async () => {
+      postgres = await startPostgres();
+      const env = { DATABASE_URL: postgres.url, LOG_LEVEL: 'silent' };
+      servers = await atOnce(3, () => startTestServer({ env }));
+    });
+    afterAll(async () => {
+      await Promise.all(servers.map(server => server.stop()));
+      await postgres.stop();
+    });
 
-  async function expectToHearAcross(user) {
-    const stream = await openNotificationStream(servers[1].url, user.token);
-    await stream.next();
-    await servers[0].db.transaction(tx => notify(tx, [user.id], { kind: 'news' }));
-    expect((await stream.next())?.data.kind).toBe('news');
-    return stream;
-  }
-
-  test('share sessions and notifications', async () => {
-    await expectToHearAcross(await servers[0].signUp());
-  });
-
-  test('share the limit on wrong passwords', async () => {
-    const guess = i => servers[i % 3].anonymous.post('/auth/email', { email: 'a@example.com', password: 'guess' });
-    expect(countStatuses(await atOnce(30, guess))).toEqual({ 401: 10, 429: 20 });
-  });
-
-  test('share request counts', async ({ onTestFinished }) => {
-    onTestFinished(() => void vi.useRealTimers());
-    setClock(Date.now());
-    const [one, two] = servers.map(server => server.services.requests);
-    for (let i = 0; i < 5000; i++) one.count('key', 5000);
-    for (let polls = 0; polls < 200; polls++) {
-      try {
-        two.count('key', 5000);
-      } catch (error) {
-        return expect(error.status).toBe(429);
-      }
-      await new Promise(resolve => setTimeout(resolve, 100));
+    async function expectToHearAcross(user) {
+      const stream = await openNotificationStream(servers[1].url, user.token);
+      await stream.next();
+      await servers[0].db.transaction(tx =>
+        notify(tx, [user.id], { kind: 'news' }),
+      );
+      expect((await stream.next())?.data.kind).toBe('news');
+      return stream;
     }
-    expect.unreachable('The second server never heard of the first one’s requests.');
-  });
 
-  test('share locks', async () => {
-    const [held, done] = [Promise.withResolvers<void>(), Promise.withResolvers<void>()];
-    const holding = servers[0].db.transaction(tx => lock(tx, 'sweep').then(held.resolve).then(() => done.promise));
-    const attempt = () => servers[1].db.transaction(tx => tryLock(tx, 'sweep'));
-    await held.promise;
-    expect(await attempt()).toBe(false);
-    done.resolve();
-    await holding;
-    expect(await attempt()).toBe(true);
-  });
+    test('share sessions and notifications', async () => {
+      await expectToHearAcross(await servers[0].signUp());
+    });
 
-  test.each(['fast', 'immediate'])('answer 503 after a %s shutdown, and then recover', async mode => {
-    const ann = await servers[0].signUp();
-    const stream = await expectToHearAcross(ann);
-    const begun = Promise.withResolvers<void>();
-    const cutShort = servers[0].db
-      .transaction(tx => (begun.resolve(), tx.execute(sql`select pg_sleep(30)`)))
-      .catch(isDatabaseAway);
-    await begun.promise;
+    test('share the limit on wrong passwords', async () => {
+      const guess = i =>
+        servers[i % 3].anonymous.post('/auth/email', {
+          email: 'a@example.com',
+          password: 'guess',
+        });
+      expect(countStatuses(await atOnce(30, guess))).toEqual({
+        401: 10,
+        429: 20,
+      });
+    });
 
-    await postgres.halt(mode);
-    expect(await cutShort).toBe(true);
-    expect(refusal(await ann.get('/me'))).toEqual([503, 'unavailable']);
-    expect(refusal(await servers[0].anonymous.get('/health'))).toEqual([503, 'unavailable']);
+    test('share request counts', async ({ onTestFinished }) => {
+      onTestFinished(() => void vi.useRealTimers());
+      setClock(Date.now());
+      const [one, two] = servers.map(server => server.services.requests);
+      for (let i = 0; i < 5000; i++) one.count('key', 5000);
+      for (let polls = 0; polls < 200; polls++) {
+        try {
+          two.count('key', 5000);
+        } catch (error) {
+          return expect(error.status).toBe(429);
+        }
+        await new Promise(resolve => setTimeout(resolve, 100));
+      }
+      expect.unreachable(
+        'The second server never heard of the first one’s requests.',
+      );
+    });
 
-    await postgres.resume();
-    await expect.poll(async () => (await ann.get('/me')).status, patiently).toBe(200);
-    // The app is made to reconnect, since it may have missed something.
-    expect(await stream.next()).toBeNull();
-    await expectToHearAcross(ann);
-  });
-});
+    test('share locks', async () => {
+      const [held, done] = [
+        Promise.withResolvers<void>(),
+        Promise.withResolvers<void>(),
+      ];
+      const holding = servers[0].db.transaction(tx =>
+        lock(tx, 'sweep')
+          .then(held.resolve)
+          .then(() => done.promise),
+      );
+      const attempt = () =>
+        servers[1].db.transaction(tx => tryLock(tx, 'sweep'));
+      await held.promise;
+      expect(await attempt()).toBe(false);
+      done.resolve();
+      await holding;
+      expect(await attempt()).toBe(true);
+    });
+
+    test.each(['fast', 'immediate'])(
+      'answer 503 after a %s shutdown, and then recover',
+      async mode => {
+        const ann = await servers[0].signUp();
+        const stream = await expectToHearAcross(ann);
+        const begun = Promise.withResolvers<void>();
+        const cutShort = servers[0].db
+          .transaction(
+            tx => (begun.resolve(), tx.execute(sql`select pg_sleep(30)`)),
+          )
+          .catch(isDatabaseAway);
+        await begun.promise;
+
+        await postgres.halt(mode);
+        expect(await cutShort).toBe(true);
+        expect(refusal(await ann.get('/me'))).toEqual([503, 'unavailable']);
+        expect(refusal(await servers[0].anonymous.get('/health'))).toEqual([
+          503,
+          'unavailable',
+        ]);
+
+        await postgres.resume();
+        await expect
+          .poll(async () => (await ann.get('/me')).status, patiently)
+          .toBe(200);
+        // The app is made to reconnect, since it may have missed something.
+        expect(await stream.next()).toBeNull();
+        await expectToHearAcross(ann);
+      },
+    );
+  },
+);

@@ -1,5 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { advanceClock, atOnce, countStatuses, PASSWORD, setClock, useTestServer } from '../../testing/index.ts';
+import {
+  advanceClock,
+  atOnce,
+  countStatuses,
+  PASSWORD,
+  setClock,
+  useTestServer,
+} from '../../testing/index.ts';
 import { networkOf } from './address.ts';
 import { limitGuesses } from './guesses.ts';
 import { accountRateLimit } from './rates.ts';
@@ -19,18 +26,41 @@ describe('with a low limit and no proxy', () => {
 
   test('an address gets its number a minute, whatever it claims to be', async () => {
     setClock('2030-01-01T00:00:15Z');
-    const ask = i => server.anonymous.send('GET', '/config', undefined, { 'x-forwarded-for': `192.0.2.${i}` });
+    const ask = i =>
+      server.anonymous.send('GET', '/config', undefined, {
+        'x-forwarded-for': `192.0.2.${i}`,
+      });
     expect(countStatuses(await atOnce(25, ask))).toEqual({ 200: 20, 429: 5 });
     expect((await ask(0)).headers.get('retry-after')).toBe('45');
     advanceClock(45_000);
     expect((await ask(0)).status).toBe(200);
   });
 
+  test('map tiles do not use up the other requests', async () => {
+    setClock('2030-01-03T00:00:00Z');
+    const tiles = await atOnce(22, () =>
+      server.anonymous.get('/paths/tiles/0/0/0'),
+    );
+    expect(countStatuses(tiles)[429]).toBe(2);
+    expect((await server.anonymous.get('/config')).status).toBe(200);
+  });
+
   test('sign-ups and wrong passwords scale with it', async () => {
     setClock('2030-01-02T00:00:00Z');
-    const send = create => i => server.anonymous.post('/auth/email', { email: `${create}${i}@example.com`, password: PASSWORD, create });
-    expect(countStatuses(await atOnce(7, send(true)))).toEqual({ 200: 5, 429: 2 });
-    expect(countStatuses(await atOnce(7, send(false)))).toEqual({ 401: 5, 429: 2 });
+    const send = create => i =>
+      server.anonymous.post('/auth/email', {
+        email: `${create}${i}@example.com`,
+        password: PASSWORD,
+        create,
+      });
+    expect(countStatuses(await atOnce(7, send(true)))).toEqual({
+      200: 5,
+      429: 2,
+    });
+    expect(countStatuses(await atOnce(7, send(false)))).toEqual({
+      401: 5,
+      429: 2,
+    });
   });
 });
 
@@ -41,9 +71,13 @@ describe('with the usual limit', () => {
     const [ann, bob] = [await server.signUp(), await server.signUp()];
     setClock(Date.now() + 60_000);
     const max = accountRateLimit(server.services.settings);
-    for (let i = 1; i < max; i++) server.services.requests.count(`account ${ann.id}`, max);
+    for (let i = 1; i < max; i++)
+      server.services.requests.count(`account ${ann.id}`, max);
     expect(max).toBe(3000);
-    expect(countStatuses(await atOnce(2, () => ann.get('/me')))).toEqual({ 200: 1, 429: 1 });
+    expect(countStatuses(await atOnce(2, () => ann.get('/me')))).toEqual({
+      200: 1,
+      429: 1,
+    });
     expect((await bob.get('/me')).status).toBe(200);
   });
 
@@ -60,10 +94,22 @@ describe('with the usual limit', () => {
 
   test('a right guess at the back of a burst is refused like the wrong ones', async () => {
     const limits = [{ key: ['burst'], max: 3, windowS: 300 }];
-    const [started, slow] = [Promise.withResolvers<void>(), Promise.withResolvers<string>()];
-    const right = limitGuesses(server.db, limits, () => (started.resolve(), slow.promise));
+    const [started, slow] = [
+      Promise.withResolvers<void>(),
+      Promise.withResolvers<string>(),
+    ];
+    const right = limitGuesses(
+      server.db,
+      limits,
+      () => (started.resolve(), slow.promise),
+    );
     await started.promise;
-    const wrong = await atOnce(40, () => limitGuesses(server.db, limits, async () => null).then(() => ({ status: 404 }), error => error));
+    const wrong = await atOnce(40, () =>
+      limitGuesses(server.db, limits, async () => null).then(
+        () => ({ status: 404 }),
+        error => error,
+      ),
+    );
     expect(countStatuses(wrong)).toEqual({ 404: 3, 429: 37 });
     slow.resolve('the rental');
     await expect(right).rejects.toMatchObject({ status: 429 });
@@ -71,14 +117,23 @@ describe('with the usual limit', () => {
 
   test('the window slides, and a right guess does not clear it', async () => {
     setClock('2030-01-01T00:00:00Z');
-    const guess = result => limitGuesses(server.db, [{ key: ['slide'], max: 2, windowS: 300 }], async () => result);
+    const guess = result =>
+      limitGuesses(
+        server.db,
+        [{ key: ['slide'], max: 2, windowS: 300 }],
+        async () => result,
+      );
     await guess(null);
     advanceClock(200_000);
     await guess('right');
     await guess(null);
-    await expect(guess('right')).rejects.toMatchObject({ details: { retryAfterS: 100 } });
+    await expect(guess('right')).rejects.toMatchObject({
+      details: { retryAfterS: 100 },
+    });
     advanceClock(100_000);
     await guess(null);
-    await expect(guess('right')).rejects.toMatchObject({ details: { retryAfterS: 200 } });
+    await expect(guess('right')).rejects.toMatchObject({
+      details: { retryAfterS: 200 },
+    });
   });
 });
