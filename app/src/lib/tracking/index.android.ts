@@ -26,11 +26,10 @@ export const tracking: Tracking = {
   },
   preview,
   async start(listener) {
-    const survivesScreenOff =
-      await Location.ensureBackgroundSessionStarted().then(
-        () => true,
-        () => false,
-      );
+    const background = await Location.ensureBackgroundSessionStarted().then(
+      () => 'allowed' as const,
+      () => 'denied' as const,
+    );
     watch?.dispose();
     // Should the next call throw, `stop` must not release this handle twice.
     watch = null;
@@ -50,7 +49,7 @@ export const tracking: Tracking = {
     // The profile alone gives a position every two seconds.
     if (!watch.withInterval(1).restart())
       throw new Error('Android refused location updates');
-    return { survivesScreenOff };
+    return background;
   },
   async stop() {
     watch?.dispose();

@@ -47,10 +47,8 @@ export const tracking: Tracking = {
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
     });
-    return {
-      survivesScreenOff: (await Location.getBackgroundPermissionsAsync())
-        .granted,
-    };
+    const { granted } = await Location.getBackgroundPermissionsAsync();
+    return granted ? 'allowed' : 'denied';
   },
   async stop() {
     listener = null;

@@ -49,7 +49,7 @@ export const tracking: Tracking = {
   async start(listener) {
     stopWatching();
     stopWatching = watch(listener);
-    return { survivesScreenOff: false };
+    return 'impossible';
   },
   stop: async () => stopWatching(),
   wasRelaunched: async () => false,

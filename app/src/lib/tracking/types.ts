@@ -9,9 +9,12 @@ export interface Position {
 /** A batch may be out of order, and may repeat or predate earlier ones. */
 export type PositionListener = (batch: Position[]) => void;
 
+/** Whether recording goes on with the screen off. `denied` means that it may break. */
+export type Background = 'allowed' | 'denied' | 'impossible';
+
 export interface Access {
   location: 'granted' | 'unasked' | 'denied' | 'approximate' | 'switched-off';
-  background: 'allowed' | 'unasked' | 'denied' | 'impossible';
+  background: Background | 'unasked';
 }
 
 export interface Tracking {
@@ -21,7 +24,7 @@ export interface Tracking {
   /** Positions while the app is on screen. Resolves to the way to stop them. */
   preview(listener: PositionListener): Promise<() => void>;
   /** Call it while the app is on screen. A second call replaces the listener. */
-  start(listener: PositionListener): Promise<{ survivesScreenOff: boolean }>;
+  start(listener: PositionListener): Promise<Background>;
   /** Also clears what a killed app left running. */
   stop(): Promise<void>;
   /** Whether the system started the app, unseen, to go on with tracking after a kill. */

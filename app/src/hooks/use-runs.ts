@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { AppState } from 'react-native';
+import { useSelector } from 'react-redux';
+import { api, type Reply } from '~/lib/react-query/api';
+import { liveRun } from '~/store/live-run';
+import { runQueue, type QueuedRun } from '~/store/run-queue';
+import { useUser } from './use-user';
+
+export type ListedRun = Reply<'get', '/me/runs'>['runs'][number];
+
+/** The run being recorded. Nothing is redrawn for it while the phone is in a pocket. */
+export const useLiveRun = () =>
+  useSelector(
+    liveRun.selectors.run,
+    (a, b) =>
+      a === b || (a?.id === b?.id && AppState.currentState === 'background'),
+  );
+
+export function useInterruptedRun() {
+  const userId = useUser()?.id;
+  return useSelector((root: object) =>
+    liveRun.selectors.interruptedOf(root, userId),
+  );
+}
+
+/** The user's runs that are only on this device, newest first. */
+export function useQueuedRuns(): QueuedRun[] {
+  const userId = useUser()?.id;
+  const { runs } = useSelector(runQueue.select);
+  return useMemo(
+    () => runs.filter(run => run.userId === userId).reverse(),
+    [runs, userId],
+  );
+}
+
+export const useMyRuns = () =>
+  api.useInfiniteQuery(
+    'get',
+    '/me/runs',
+    {},
+    { initialPageParam: '', getNextPageParam: page => page.nextCursor },
+  );

@@ -1,0 +1,40 @@
+import { onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { listeners } from '~/store';
+import { accountDeleted } from '~/store/account-events';
+import { session } from '~/store/session';
+import { restoreStore } from '~/store/stored-slice';
+import { device, type RunDevice } from './device';
+import { flushJournals } from './journal';
+import { findRunsOnDevice, forgetRunsOf, recoverAtLaunch } from './recovery';
+import { uploadRuns } from './upload-queue';
+
+/** Call it once from an entry file: iOS can launch the app with no screen to go on with a run. */
+export async function startRunServices(thisDevice: RunDevice): Promise<void> {
+  Object.assign(device, thisDevice);
+  listeners.startListening({
+    actionCreator: accountDeleted,
+    effect: ({ payload }) => forgetRunsOf(payload.userId),
+  });
+  await restoreStore();
+
+  listeners.startListening({
+    actionCreator: session.actions.began,
+    effect: catchUp,
+  });
+  onlineManager.subscribe(isOnline => isOnline && void catchUp());
+  AppState.addEventListener(
+    'change',
+    state => state === 'active' && void catchUp(),
+  );
+
+  // Storage that cannot be read now is read again each time the app comes forward.
+  await recoverAtLaunch().catch(() => {});
+  await uploadRuns();
+}
+
+async function catchUp() {
+  await flushJournals();
+  await findRunsOnDevice().catch(() => {});
+  await uploadRuns();
+}

@@ -1,0 +1,127 @@
+import type { Cue } from '@route-crew/core/guide/cue';
+import type { RunTotals } from '@route-crew/core/run/measure-track';
+import type { Fix } from '@route-crew/core/run/track';
+import { RunTracker } from '@route-crew/core/run/tracker';
+import { i18n } from '~/lib/i18n';
+import { lockScreen } from '~/lib/lock-screen';
+import { watchVoice } from '~/lib/voice';
+import { store } from '~/store';
+import { liveRun, type LiveRun } from '~/store/live-run';
+import { settings } from '~/store/settings';
+import { glanceAt } from './glance';
+import { record } from './journal';
+import type { Entry, Journal, RunCourse, RunHead } from './journal-format';
+import { announce, announceCue } from './speech';
+import { Trail } from './trail';
+
+const GLANCE_EVERY_MS = 5000;
+const HEART_RATE_LASTS_MS = 10_000;
+
+/** Carries one run's fixes to the tracker, and from there to the disk, the voice, the lock screen and the store. */
+export class Recording {
+  readonly head: RunHead;
+  private readonly tracker: RunTracker;
+  private readonly trail = new Trail();
+  private readonly goesAt: number;
+  /** Said when the countdown is over. */
+  private greeting: string | null;
+  private heartRate: { bpm: number; at: number } | null = null;
+  /** How far the receiver's clock is ahead of the device's, as of the last batch. */
+  private skewMs = 0;
+  private glancedAt = -Infinity;
+  private isSaving = true;
+  private isOver = false;
+
+  constructor(
+    { head, track, status, pausedSinceLastPoint }: Journal,
+    course: RunCourse | null,
+    goesAt: number,
+  ) {
+    this.head = head;
+    this.goesAt = goesAt;
+    this.tracker = new RunTracker({ course, track, startedAt: head.startedAt });
+    this.trail.add(track);
+    if (pausedSinceLastPoint) this.tracker.pause();
+    if (status === 'recording') this.tracker.resume();
+    const greeting =
+      track.length > 0 ? i18n.t('Run resumed.') : i18n.t('Run started.');
+    this.greeting = status === 'recording' ? greeting : null;
+  }
+
+  get progress(): Pick<LiveRun, 'snapshot' | 'trail'> {
+    return { snapshot: this.tracker.snapshot(), trail: this.trail.lines };
+  }
+
+  /** Android stops timers in the background, so all that a run needs is done from here. */
+  addFixes(batch: readonly Fix[]): void {
+    watchVoice();
+    if (this.isOver) return;
+    const now = Date.now();
+    if (batch.length > 0)
+      this.skewMs =
+        batch.reduce((latest, { t }) => Math.max(latest, t), 0) - now;
+
+    const { spokenSplits, units } = settings.read();
+    this.tracker.splitUnits = spokenSplits ? units : null;
+    const hr =
+      this.heartRate && now - this.heartRate.at <= HEART_RATE_LASTS_MS
+        ? this.heartRate.bpm
+        : null;
+    const { points, cues } = this.tracker.addFixes(
+      hr ? batch.map(fix => ({ ...fix, hr })) : batch,
+    );
+    if (points.length > 0) void this.write(points);
+    this.trail.add(points);
+
+    if (this.greeting && now >= this.goesAt) {
+      void announce(this.greeting);
+      this.greeting = null;
+    }
+    if (batch.length === 0 && !this.head.simulatedFrom)
+      cues.push(...this.tracker.tick(now + this.skewMs));
+    for (const cue of cues)
+      void announceCue(cue, () => this.isOver || this.tracker.isStale(cue));
+    this.publish(cues.length > 0);
+  }
+
+  addHeartRate(bpm: number): void {
+    this.heartRate = { bpm, at: Date.now() };
+  }
+
+  setPaused(paused: boolean): void {
+    if (this.tracker.snapshot().status !== (paused ? 'recording' : 'paused'))
+      return;
+    if (paused) this.tracker.pause();
+    else this.tracker.resume();
+    void this.write([{ status: paused ? 'paused' : 'recording' }]);
+    void announce(paused ? i18n.t('Run paused.') : i18n.t('Run resumed.'));
+    this.publish(true);
+  }
+
+  /** Takes no more fixes. The cues end with the summary. */
+  close(): { totals: RunTotals; cues: Cue[] } {
+    this.isOver = true;
+    return this.tracker.end();
+  }
+
+  publish(isNews: boolean): void {
+    const { progress } = this;
+    store.dispatch(liveRun.actions.changed(progress));
+    if (!isNews && Math.abs(Date.now() - this.glancedAt) < GLANCE_EVERY_MS)
+      return;
+    this.glancedAt = Date.now();
+    // The user may have switched Live Activities off.
+    lockScreen.show(glanceAt(progress.snapshot)).catch(() => {});
+  }
+
+  private async write(entries: Entry[]): Promise<void> {
+    const saved = await record(this.head.id, entries);
+    if (this.isSaving && !saved)
+      void announce(
+        i18n.t(
+          'Storage is full. Keep the app open until your run has uploaded.',
+        ),
+      );
+    this.isSaving = saved;
+  }
+}

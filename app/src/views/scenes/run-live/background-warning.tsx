@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import type { Background } from '~/lib/tracking/types';
+import { Banner } from '~/views/components/banner';
+
+export function BackgroundWarning({ background }: { background: Background }) {
+  const { t } = useTranslation();
+  if (background === 'allowed') return null;
+  return background === 'impossible' ? (
+    <Banner
+      icon="phone-portrait"
+      text={t(
+        'A browser cannot record with the screen off. Keep this page open and the screen on.',
+      )}
+    />
+  ) : (
+    <Banner
+      icon="warning"
+      text={t(
+        'Background location is denied, so your route may break while the screen is off.',
+      )}
+      action={{
+        label: t('Open settings'),
+        onPress: () => void Linking.openSettings(),
+      }}
+    />
+  );
+}

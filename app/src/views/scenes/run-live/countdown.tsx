@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '~/hooks/use-theme';
+import { keepAwake } from '~/lib/keep-awake';
+import { Button } from '~/views/components/button';
+import { Text } from '~/views/components/text';
+
+const secondsUntil = (moment: number) =>
+  Math.max(0, Math.ceil((moment - Date.now()) / 1000));
+
+/** Only for show: the run begins at `goesAt` whether or not this timer runs. */
+export function useSecondsUntil(goesAt: number): number {
+  const [seconds, setSeconds] = useState(() => secondsUntil(goesAt));
+  const isCounting = seconds > 0;
+  useEffect(() => {
+    if (!isCounting) return;
+    const timer = setInterval(() => setSeconds(secondsUntil(goesAt)), 100);
+    return () => clearInterval(timer);
+  }, [goesAt, isCounting]);
+  return seconds;
+}
+
+export function Countdown({
+  seconds,
+  title,
+  onCancel,
+}: {
+  seconds: number;
+  title: string;
+  onCancel: () => void;
+}) {
+  const { t } = useTranslation();
+  const { colors, space } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  useEffect(() => keepAwake('countdown'), []);
+
+  return (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        {
+          backgroundColor: colors.bar,
+          alignItems: 'center',
+          padding: space.xl,
+          paddingBottom: bottom + space.xl,
+        },
+      ]}
+    >
+      <View style={{ flex: 1, justifyContent: 'center' }}>
+        <Text bold centred size="heading" color="onBrand" numberOfLines={3}>
+          {title}
+        </Text>
+        <Text
+          bold
+          centred
+          figures
+          size={160}
+          color="onBrand"
+          allowFontScaling={false}
+          role="timer"
+          aria-live="assertive"
+          aria-label={t('Starting in {{seconds}}', { seconds })}
+        >
+          {seconds}
+        </Text>
+      </View>
+      <Button
+        kind="outline"
+        label={t('Cancel')}
+        onPress={onCancel}
+        style={{ minWidth: 200 }}
+      />
+    </View>
+  );
+}

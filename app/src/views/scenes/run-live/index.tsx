@@ -1,0 +1,76 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { useFormat } from '~/hooks/use-format';
+import { useNavigation } from '~/hooks/use-navigation';
+import { useInterruptedRun, useLiveRun } from '~/hooks/use-runs';
+import { useUser } from '~/hooks/use-user';
+import { liveRun } from '~/store/live-run';
+import { Button } from '~/views/components/button';
+import { Interrupted } from './interrupted';
+import { Message } from './message';
+import { Running } from './running';
+
+export function RunLiveScene() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const userId = useUser()?.id;
+  const run = useLiveRun();
+  const ended = useSelector(liveRun.selectors.ended);
+  const hasSearched = useSelector(liveRun.selectors.hasSearched);
+  const interrupted = useInterruptedRun();
+  const leave = () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home');
+
+  const summaryId = ended?.kept && ended.userId === userId ? ended.id : null;
+  useEffect(() => {
+    if (summaryId) navigation.replace('RunSummary', { id: summaryId });
+  }, [summaryId, navigation]);
+
+  // An ending is told once.
+  const hasEnded = ended !== null;
+  useEffect(
+    () =>
+      hasEnded ? () => void dispatch(liveRun.actions.endingSeen()) : undefined,
+    [hasEnded, dispatch],
+  );
+
+  if (run) return <Running key={run.id} run={run} onLeave={leave} />;
+  if (summaryId || !hasSearched) return null;
+  const done = <Button label={t('Done')} onPress={leave} />;
+  if (ended?.kept)
+    return (
+      <Message
+        icon="cloud-upload-outline"
+        title={t('Your run is saved on this device')}
+        text={t('It uploads when you sign in to the account that started it.')}
+      >
+        {done}
+      </Message>
+    );
+  if (ended)
+    return (
+      <Message
+        icon="footsteps-outline"
+        title={t('Nothing was saved')}
+        text={t(
+          'You covered {{distance}}. Runs under 200 m are not saved and earn no XP.',
+          { distance: format.shortDistance(ended.distanceM) },
+        )}
+      >
+        {done}
+      </Message>
+    );
+  if (interrupted) return <Interrupted run={interrupted} onLeave={leave} />;
+  return (
+    <Message
+      icon="stopwatch-outline"
+      title={t('No run is being recorded here')}
+      text={t('Start one from the Run tab or from a course.')}
+    >
+      {done}
+    </Message>
+  );
+}

@@ -1,0 +1,115 @@
+import type { RunSnapshot } from '@route-crew/core/run/tracker';
+import {
+  distanceFigure,
+  formatDuration,
+  paceSPerUnit,
+} from '@route-crew/core/text/units';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useSettings } from '~/hooks/use-settings';
+import { useTheme } from '~/hooks/use-theme';
+import { Text, useTextScale } from '~/views/components/text';
+
+/** One large figure that cycles on a tap, over the others in small. */
+export function Metrics({ snapshot }: { snapshot: RunSnapshot }) {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const { units } = useSettings();
+  const { height } = useWindowDimensions();
+  const textScale = useTextScale();
+  const [taps, setTaps] = useState(0);
+
+  const { distanceM, durationS, currentPaceSPerKm, hr, guidance } = snapshot;
+  const pace =
+    currentPaceSPerKm === null
+      ? '–:––'
+      : formatDuration(paceSPerUnit(currentPaceSPerKm, units));
+  const cycle = [
+    {
+      name: t('Distance'),
+      figure: distanceFigure(distanceM, units),
+      unit: units,
+    },
+    { name: t('Pace'), figure: pace, unit: `/${units}` },
+    { name: t('Time'), figure: formatDuration(durationS), unit: '' },
+    ...(hr === null
+      ? []
+      : [{ name: t('Heart rate'), figure: String(hr), unit: t('bpm') }]),
+  ];
+  const large = cycle[taps % cycle.length]!;
+  const left = guidance
+    ? [
+        {
+          name: t('To go'),
+          figure: distanceFigure(guidance.remainingM, units),
+          unit: units,
+        },
+      ]
+    : [];
+  const spoken = ({ name, figure, unit }: typeof large) =>
+    `${name}: ${figure} ${unit}`.trim();
+
+  return (
+    <View style={{ gap: space.xs }}>
+      <Pressable
+        role="button"
+        aria-label={spoken(large)}
+        accessibilityHint={t('Shows the next figure')}
+        onPress={() => setTaps((taps + 1) % cycle.length)}
+        style={({ pressed }) => ({
+          alignItems: 'center',
+          opacity: pressed ? 0.6 : 1,
+        })}
+      >
+        {/* As large as the screen allows already, so the text settings do not enlarge it. */}
+        <Text
+          bold
+          figures
+          size={(height < 700 ? 60 : 80) / textScale}
+          allowFontScaling={false}
+          numberOfLines={1}
+        >
+          {large.figure}
+          <Text
+            bold
+            size={22 / textScale}
+            color="muted"
+            allowFontScaling={false}
+          >
+            {large.unit && ` ${large.unit}`}
+          </Text>
+        </Text>
+        <Text size="small" color="muted" maxFontSizeMultiplier={1.2}>
+          {t('{{name}} · tap to change', { name: large.name })}
+        </Text>
+      </Pressable>
+      <View
+        style={{
+          flexDirection: 'row',
+          flexWrap: 'wrap',
+          justifyContent: 'space-around',
+          columnGap: space.m,
+          paddingVertical: space.xs,
+        }}
+      >
+        {[...cycle.filter(metric => metric !== large), ...left].map(metric => (
+          <View
+            key={metric.name}
+            accessible
+            role="group"
+            aria-label={spoken(metric)}
+            style={{ alignItems: 'center' }}
+          >
+            <Text bold figures size="title" maxFontSizeMultiplier={1.2}>
+              {`${metric.figure} ${metric.unit}`.trim()}
+            </Text>
+            <Text size="caption" color="muted" maxFontSizeMultiplier={1.2}>
+              {metric.name}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,119 @@
+import { MIN_RUN_M } from '@route-crew/core/run/track';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNavigation } from '~/hooks/use-navigation';
+import { useTheme } from '~/hooks/use-theme';
+import { useUser } from '~/hooks/use-user';
+import { discardRun } from '~/services/run/engine';
+import type { LiveRun } from '~/store/live-run';
+import { Banner } from '~/views/components/banner';
+import { Icon } from '~/views/components/icon';
+import { Text } from '~/views/components/text';
+import { BackgroundWarning } from './background-warning';
+import { Controls } from './controls';
+import { Countdown, useSecondsUntil } from './countdown';
+import { LiveMap } from './live-map';
+import { Metrics } from './metrics';
+import { SimulationBar } from './simulation-bar';
+import { StepBar } from './step-bar';
+
+export function Running({
+  run,
+  onLeave,
+}: {
+  run: LiveRun;
+  onLeave: () => void;
+}) {
+  const { t } = useTranslation();
+  const { colors, space, column } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isSignedIn = useUser() !== null;
+  const seconds = useSecondsUntil(run.goesAt);
+  const { snapshot, caption } = run;
+
+  return (
+    <>
+      {/* It is there under the countdown, so that the map has loaded by the first step. */}
+      <View
+        aria-hidden={seconds > 0}
+        style={{ flex: 1, backgroundColor: colors.surface }}
+      >
+        <StepBar
+          snapshot={snapshot}
+          onLeave={isSignedIn ? onLeave : undefined}
+        />
+        {!isSignedIn && (
+          <Banner
+            text={t(
+              'You were signed out. Recording goes on, and the run uploads when you sign in again.',
+            )}
+            action={{
+              label: t('Sign in'),
+              onPress: () => navigation.navigate('SignIn'),
+            }}
+          />
+        )}
+        <BackgroundWarning background={run.background} />
+        {run.voiceFailed && (
+          <Banner
+            icon="volume-mute"
+            text={t('The voice could not speak. Cues are shown under the map.')}
+          />
+        )}
+        {run.simulationSpeed && <SimulationBar speed={run.simulationSpeed} />}
+        <LiveMap run={run} />
+        <View style={{ borderTopWidth: 1, borderColor: colors.border }}>
+          {caption && (
+            <View
+              style={{
+                flexDirection: 'row',
+                alignItems: 'center',
+                gap: space.s,
+                paddingHorizontal: space.m,
+                minHeight: 40,
+                backgroundColor: colors.ground,
+              }}
+            >
+              <Icon name="volume-medium" size={16} color="muted" />
+              <Text
+                size="small"
+                color="muted"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.2}
+                style={{ flex: 1 }}
+              >
+                {caption}
+              </Text>
+            </View>
+          )}
+          <View
+            style={{
+              width: '100%',
+              maxWidth: column,
+              alignSelf: 'center',
+              gap: space.s,
+              padding: space.m,
+              paddingTop: space.xs,
+              paddingBottom: bottom + space.m,
+            }}
+          >
+            <Metrics snapshot={snapshot} />
+            <Controls
+              isPaused={snapshot.status === 'paused'}
+              isTooShort={snapshot.distanceM < MIN_RUN_M}
+            />
+          </View>
+        </View>
+      </View>
+      {seconds > 0 && (
+        <Countdown
+          seconds={seconds}
+          title={run.course?.title ?? t('Free run')}
+          onCancel={() => void discardRun().then(onLeave)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { RunSnapshot } from '@route-crew/core/run/tracker';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormat } from '~/hooks/use-format';
+import { useTheme } from '~/hooks/use-theme';
+import { nextStep } from '~/services/run/next-step';
+import { themes } from '~/util/theme';
+import { IconButton } from '~/views/components/icon-button';
+import { Text } from '~/views/components/text';
+import { StepSign } from './step-sign';
+
+/** White stands on it in the dark too, unlike the dark theme's own red. */
+const OFF_COURSE_RED = themes.light.colors.danger;
+
+/** The next turn and its distance, or whatever matters more. */
+export function StepBar({
+  snapshot,
+  onLeave,
+}: {
+  snapshot: RunSnapshot;
+  onLeave?: () => void;
+}) {
+  const { t } = useTranslation();
+  const { colors, space } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { kind, text, distance } = nextStep(snapshot, useFormat(), t);
+
+  return (
+    <View
+      style={{
+        paddingTop: top,
+        backgroundColor: kind === 'off_course' ? OFF_COURSE_RED : colors.bar,
+      }}
+    >
+      <View
+        style={{
+          minHeight: 88,
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: space.m,
+          padding: space.s,
+          paddingLeft: space.l,
+        }}
+      >
+        <StepSign kind={kind} />
+        <View
+          accessible
+          role="group"
+          aria-label={[t('Next'), distance, text].filter(Boolean).join(', ')}
+          style={{ flex: 1 }}
+        >
+          {distance && (
+            <Text
+              bold
+              figures
+              size={32}
+              color="onBrand"
+              maxFontSizeMultiplier={1.2}
+            >
+              {distance}
+            </Text>
+          )}
+          <Text
+            bold
+            size="title"
+            color="onBrand"
+            numberOfLines={distance ? 2 : 3}
+            maxFontSizeMultiplier={1.2}
+          >
+            {text}
+          </Text>
+        </View>
+        {onLeave && (
+          <IconButton
+            icon="chevron-down"
+            color="onBrand"
+            label={t('Hide, and keep recording')}
+            onPress={onLeave}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  FASTEST_KM_PER_H,
+  type UncountedReason,
+} from '@route-crew/core/run/run';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { errorText } from '~/lib/error-text';
+import { ApiError } from '~/lib/react-query/api-error';
+import { sendAgain } from '~/services/run/upload-queue';
+import type { QueuedRun } from '~/store/run-queue';
+import { Banner } from '~/views/components/banner';
+
+export function QueuedBanner({ run: { id, refusal } }: { run: QueuedRun }) {
+  const { t } = useTranslation();
+  const [busy, setBusy] = useState(false);
+  const onPress = () => {
+    setBusy(true);
+    void sendAgain(id).then(() => setBusy(false));
+  };
+
+  return refusal ? (
+    <Banner
+      tone="danger"
+      icon="alert-circle"
+      text={t(
+        'The server did not accept this run. {{reason}} It stays on this device, and you can export it.',
+        {
+          reason: errorText(
+            new ApiError(refusal.status, refusal.code, refusal.message),
+          ),
+        },
+      )}
+      action={{ label: t('Send again'), onPress, busy }}
+    />
+  ) : (
+    <Banner
+      icon="cloud-upload"
+      text={t(
+        'Saved on this device. It uploads, and earns its XP, as soon as the server can be reached.',
+      )}
+      action={{ label: t('Upload now'), onPress, busy }}
+    />
+  );
+}
+
+export function UncountedBanner({ reason }: { reason: UncountedReason }) {
+  const { t } = useTranslation();
+  const reasons = {
+    overlap: t(
+      'This run overlaps another of yours in time, so it earns no XP or ranking points.',
+    ),
+    too_fast: t(
+      'This run averages over {{speed}} km/h, so it earns no XP or ranking points.',
+      { speed: FASTEST_KM_PER_H },
+    ),
+  };
+  return <Banner text={reasons[reason]} />;
+}

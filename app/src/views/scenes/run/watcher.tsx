@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { useSavedCoursesMirror } from '~/hooks/use-course';
+import { useNavigation } from '~/hooks/use-navigation';
+import { useInterruptedRun } from '~/hooks/use-runs';
+import { useUser } from '~/hooks/use-user';
+import { keepAwake } from '~/lib/keep-awake';
+import { liveRun } from '~/store/live-run';
+
+export function RunWatcher() {
+  const navigation = useNavigation();
+  const interruptedId = useInterruptedRun()?.id;
+  const isSignedOut = useUser() === null;
+  const isRunning = useSelector(liveRun.selectors.isRunning);
+  const needsScreen = useSelector(
+    (root: object) => liveRun.selectors.run(root)?.background === 'impossible',
+  );
+  useSavedCoursesMirror();
+
+  // Signed out there are no tabs, and so no other way to the run.
+  const isStranded = isRunning && isSignedOut;
+  useEffect(() => {
+    if (interruptedId || isStranded)
+      navigation.navigate('RunLive', undefined, { pop: true });
+  }, [interruptedId, isStranded, navigation]);
+
+  useEffect(
+    () => (needsScreen ? keepAwake('browser-run') : undefined),
+    [needsScreen],
+  );
+  return null;
+}
