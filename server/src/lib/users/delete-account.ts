@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { prepareAppleRevocation } from '../auth/apple.ts';
+import { takeCoursesOffMap } from '../courses/listing.ts';
 import { users } from '../db/schema/users.ts';
 import type { Services } from '../services.ts';
 import { lockUser } from './users.ts';
@@ -12,6 +13,7 @@ export async function deleteAccount(
   const revokeApple = await prepareAppleRevocation(services, userId);
   await services.db.transaction(async tx => {
     await lockUser(tx, userId);
+    await takeCoursesOffMap(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
   });
   await revokeApple();
