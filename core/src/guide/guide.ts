@@ -24,8 +24,9 @@ const REPEAT_MS = 60_000;
 /** One fix speaks for no longer than this: a gap in the signal is not time off course. */
 const LONGEST_STEP_S = 5;
 const FINISH_M = 15;
-/** A runner who stops, or ends the run, this near the finish has reached it. */
-const STOPPED_FINISH_M = 40;
+/** A runner who stops this near the finish has reached it, and so has one who ends the run. */
+const STOPPED_FINISH_M = 25;
+const ENDED_FINISH_M = 45;
 /** Course to run before the direction is certain, and before leaving it is more than crossing it. */
 const COMMITTED_M = 50;
 
@@ -114,7 +115,7 @@ export class Guide {
   /** The finish, if the run ends just short of it. */
   end(t: number): Cue[] {
     return this.state === 'on_course'
-      ? this.finishWithin(STOPPED_FINISH_M, t)
+      ? this.finishWithin(ENDED_FINISH_M, t)
       : [];
   }
 
@@ -125,7 +126,8 @@ export class Guide {
       );
     if (cue.kind === 'approach' || cue.kind === 'off_course')
       return this.way === null || cue.t !== this.wayToldAt;
-    return false;
+    const isArrival = cue.kind === 'joined' || cue.kind === 'back_on_course';
+    return isArrival && this.way !== null;
   }
 
   guidance(): Guidance | null {
@@ -151,8 +153,9 @@ export class Guide {
     stepS: number,
     { jitterM }: Motion,
   ): Cue[] {
-    // On a shaky track the clock starts a little early, and one stray fix does not reset it.
-    const beyond = offM > OFF_COURSE_M - Math.min(8, 5 * jitterM);
+    // Once the clock runs, a fix that shakes back over the line does not reset it.
+    const slackM = this.contraryS === null ? 0 : Math.min(8, 5 * jitterM);
+    const beyond = offM > OFF_COURSE_M - slackM;
     if (this.heldForS(beyond, stepS) < OFF_COURSE_S || offM <= OFF_COURSE_M)
       return [];
     this.enter(this.crossing ? 'approaching' : 'off_course');

@@ -9,7 +9,7 @@ const TURN_BACK_COST = 120;
 const JOIN_PART_WAY_COST = 40;
 const REVERSE_COST = 15;
 /** For each metre run, against every reading but the best, so that like laps do not swap. */
-const RIVAL_COST = 0.05;
+const RIVAL_COST = 0.15;
 /** Up to this far from the line is the width of a road and a receiver's drift. */
 const FREE_OFFSET_M = 15;
 

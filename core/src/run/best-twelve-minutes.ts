@@ -54,5 +54,5 @@ function usualIntervalMs(stretches: readonly Reading[][]): number {
       readings.slice(1).map(({ t }, i) => t - readings[i]!.t),
     ),
   );
-  return intervals.sort()[(intervals.length - 1) >> 1] ?? 0;
+  return intervals.sort()[intervals.length >> 1] ?? 0;
 }

@@ -5,8 +5,13 @@ export interface Sample {
   t: number;
 }
 
+export const apartM = (a: Sample, b: Sample): number =>
+  Math.sqrt((b.x - a.x) ** 2 + (b.y - a.y) ** 2);
+
 const RECENT_SAMPLES = 11;
 const USUAL_SAMPLES = 30;
+/** No receiver shakes more: such a track is a winding one, seldom sampled. */
+const MOST_JITTER_M = 8;
 
 /**
  * How much a track shakes, judged from the track and not from its claimed accuracy.
@@ -21,6 +26,9 @@ export class JitterGauge {
   private count = 0;
   private readonly recent = new Float64Array(RECENT_SAMPLES);
   private readonly sorted = new Float64Array(RECENT_SAMPLES);
+  private readonly asidesSquared = new Float64Array(RECENT_SAMPLES).fill(
+    Infinity,
+  );
   private asideX = 0;
   private asideY = 0;
 
@@ -28,15 +36,25 @@ export class JitterGauge {
     const share = (middle.t - before.t) / (after.t - before.t);
     const x = middle.x - before.x - share * (after.x - before.x);
     const y = middle.y - before.y - share * (after.y - before.y);
-    this.recent[this.count++ % RECENT_SAMPLES] =
-      -(x * this.asideX + y * this.asideY) / 2;
+    const slot = this.count++ % RECENT_SAMPLES;
+    this.recent[slot] = -(x * this.asideX + y * this.asideY) / 2;
+    this.asidesSquared[slot] = x * x + y * y;
     this.asideX = x;
     this.asideY = y;
 
-    this.sorted.set(this.recent);
-    const median = Math.max(0, this.sorted.sort()[RECENT_SAMPLES >> 1]!);
+    const squared = this.recentSquared();
     this.usualSquared +=
-      (median - this.usualSquared) / Math.min(this.count, USUAL_SAMPLES);
-    this.jitterM = Math.sqrt(Math.max(median, this.usualSquared));
+      (squared - this.usualSquared) / Math.min(this.count, USUAL_SAMPLES);
+    this.jitterM = Math.sqrt(Math.max(squared, this.usualSquared));
+  }
+
+  private recentSquared(): number {
+    this.sorted.set(this.recent);
+    let squared = this.sorted.sort()[RECENT_SAMPLES >> 1]!;
+    if (squared <= 0 || squared > MOST_JITTER_M ** 2) return 0;
+    // Tight zigzags also swing from side to side, but noise leaves no point dead in line.
+    for (const aside of this.asidesSquared)
+      squared = Math.min(squared, 100 * aside);
+    return squared;
   }
 }

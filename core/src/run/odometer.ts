@@ -1,12 +1,20 @@
 import type { Accepted } from './fix-gate.ts';
+import { apartM, type Sample } from './jitter.ts';
 import { SPARSE_S, StrideMeter, type Stride } from './strides.ts';
+import { secondsApart } from './track.ts';
 
 /** Slower than this is standing, even on a clean track. */
 const SLOWEST_M_PER_S = 0.4;
 const WALKING_M_PER_S = 1.4;
-/** A gap in the track that ends this far away was travelled, however long it took. */
+/** A standing receiver wanders this far, and never as far as the next. */
+const DRIFT_M = 30;
 const TRAVELLED_M = 50;
 const MOST_DOUBTED_STRIDES = 60;
+const GLANCE_S = 4;
+
+/** The evidence, in metres, that it takes to change state. */
+const stoppingM = (jitterM: number) => 1 + 5 * jitterM;
+const settingOffM = (jitterM: number) => 3 + 9 * jitterM;
 
 /** The run's totals at the time `t`. */
 export interface Reading {
@@ -23,10 +31,11 @@ export interface Reading {
 export class Odometer {
   /** Totals that will not change again. They trail the newest point by a few seconds. */
   settled: Reading = { t: 0, distanceM: 0, movingS: 0 };
-  moving = true;
+  private inMotion = true;
   private readonly strides = new StrideMeter(stride => this.weigh(stride));
   private doubted: Stride[] = [];
   private doubtM = 0;
+  private stoodAt: Sample = { x: 0, y: 0, t: 0 };
   private summedM = 0;
   private cruiseMPerS = 2;
   private readonly onSettled: (
@@ -42,6 +51,14 @@ export class Odometer {
     return this.strides.jitterM;
   }
 
+  /** The best guess at the present, which the last few seconds can overrule. */
+  get moving(): boolean {
+    const { lengthM, seconds } = this.strides.unmeasured();
+    return this.inMotion
+      ? seconds < GLANCE_S || lengthM >= SLOWEST_M_PER_S * seconds
+      : lengthM > settingOffM(this.jitterM);
+  }
+
   add({ point, startsStretch }: Accepted): void {
     if (startsStretch) {
       this.endStretch();
@@ -54,9 +71,9 @@ export class Odometer {
   /** Settles everything, at a pause or the end. */
   endStretch(): void {
     this.strides.endStretch();
-    if (this.doubtM > this.proofM(this.jitterM) / 3) this.moving = !this.moving;
+    if (this.isChangeProved(1 / 3)) this.change();
     this.settleDoubted();
-    this.moving = true;
+    this.inMotion = true;
   }
 
   /** The settled totals and a guess at the seconds since, for a live display. */
@@ -71,51 +88,61 @@ export class Odometer {
   }
 
   private weigh(stride: Stride): void {
-    if (stride.seconds > SPARSE_S) return this.bridge(stride);
-    const { headwayM, seconds, jitterM } = stride;
-    const dividingMPerS =
-      SLOWEST_M_PER_S +
-      Math.min(0.6 * jitterM, 0.2 * jitterM + 0.2 * this.cruiseMPerS);
-    const surplusM = headwayM - dividingMPerS * seconds;
-    this.doubtM += this.moving ? -surplusM : surplusM;
+    const surplusM =
+      stride.lengthM - this.dividingSpeed(stride) * stride.seconds;
+    this.doubtM += this.inMotion ? -surplusM : surplusM;
     this.doubted.push(stride);
 
-    const proved = this.doubtM > this.proofM(jitterM);
-    if (proved) this.moving = !this.moving;
-    if (
-      proved ||
-      this.doubtM <= 0 ||
-      this.doubted.length >= MOST_DOUBTED_STRIDES
-    )
+    if (this.isChangeProved(1)) this.change();
+    else if (this.doubtM <= 0 || this.doubted.length >= MOST_DOUBTED_STRIDES)
       this.settleDoubted();
   }
 
-  /** The doubt that it takes to change state. */
-  private proofM(jitterM: number): number {
-    return this.moving ? 1 + 5 * jitterM : 3 + 9 * jitterM;
+  /** Noise looks like slow movement, so the line is drawn higher for a runner on a shaky track. */
+  private dividingSpeed({ seconds, jitterM }: Stride): number {
+    if (seconds > SPARSE_S) return SLOWEST_M_PER_S;
+    return (
+      SLOWEST_M_PER_S + Math.min(0.6 * jitterM, 0.22 * this.cruiseMPerS, 0.7)
+    );
   }
 
-  /** A long stride is a straight line, run at an even pace or else at the usual one with a rest. */
-  private bridge({ t, lengthM, seconds }: Stride): void {
+  /** Whether the doubt has reached `share` of what it takes to change state. */
+  private isChangeProved(share: number): boolean {
+    const first = this.doubted[0];
+    const last = this.doubted[this.doubted.length - 1];
+    if (!first || !last) return false;
+    if (this.inMotion) return this.doubtM > share * stoppingM(last.jitterM);
+    // Setting off has to lead somewhere.
+    const proofM = settingOffM(last.jitterM);
+    const awayM = last.seconds > SPARSE_S ? Math.max(proofM, DRIFT_M) : proofM;
+    return (
+      this.doubtM > share * proofM &&
+      apartM(first.from, last.to) > share * awayM
+    );
+  }
+
+  private change(): void {
+    this.inMotion = !this.inMotion;
+    this.stoodAt = this.doubted[0]!.from;
     this.settleDoubted();
-    this.moving = lengthM >= SLOWEST_M_PER_S * seconds;
-    if (this.moving) this.settle(t, lengthM, seconds);
-    else if (lengthM < TRAVELLED_M) this.settle(t, 0, 0);
-    else
-      this.settle(
-        t,
-        lengthM,
-        lengthM / Math.max(this.cruiseMPerS, WALKING_M_PER_S),
-      );
   }
 
   private settleDoubted(): void {
-    for (const { t, lengthM, seconds } of this.doubted) {
-      if (this.moving) this.settle(t, lengthM, seconds);
-      else this.settle(t, 0, 0);
+    for (const { to, lengthM, seconds } of this.doubted) {
+      if (this.inMotion) this.settle(to.t, lengthM, seconds);
+      else this.settleStanding(to);
     }
     this.doubted = [];
     this.doubtM = 0;
+  }
+
+  /** Ground gained too slowly to look like moving, as across a gap with a rest in it, is still gained. */
+  private settleStanding(at: Sample): void {
+    const awayM = apartM(this.stoodAt, at);
+    if (awayM < TRAVELLED_M) return this.settle(at.t, 0, 0);
+    const usualS = awayM / Math.max(this.cruiseMPerS, WALKING_M_PER_S);
+    this.settle(at.t, awayM, Math.min(usualS, secondsApart(this.stoodAt, at)));
+    this.stoodAt = at;
   }
 
   private settle(t: number, lengthM: number, seconds: number): void {

@@ -13,6 +13,10 @@ export class SignalWatch {
   private poorAt = -Infinity;
   private recoveringSince: number | null = null;
 
+  get isOut(): boolean {
+    return this.signal === 'weak' || this.signal === 'lost';
+  }
+
   /** Counts the silence from `t`, or from the next news if null. */
   restart(t: number | null): void {
     this.goodAt = t;
@@ -39,7 +43,7 @@ export class SignalWatch {
     this.goodAt ??= t;
     if (t - this.goodAt < SILENCE_MS) return [];
     this.recoveringSince = null;
-    const announced = this.signal === 'weak' || this.signal === 'lost';
+    const announced = this.isOut;
     this.signal = t - this.poorAt < SILENCE_MS ? 'weak' : 'lost';
     return announced ? [] : [{ kind: `signal_${this.signal}`, t }];
   }

@@ -1,10 +1,14 @@
 import { scaleAt } from '../geo/distance.ts';
 import { wrapDegrees } from '../geo/point.ts';
-import { JitterGauge, type Sample } from './jitter.ts';
+import { JitterGauge, apartM, type Sample } from './jitter.ts';
 import { metresApart, secondsApart, type TrackPoint } from './track.ts';
 
 /** The heading of a stride is taken over this much time, and as many points, on each side. */
-const WINDOW_S = 5;
+const WINDOW_S = 7;
+/** A stride this many times the jitter away from its chord is in a corner. */
+const CORNER_JITTERS = 5;
+/** A track that shakes less is taken as it stands. */
+const CLEAN_M = 0.02;
 /** A sideways move of up to this many times the jitter is noise. */
 const NOISE_JITTERS = 5;
 /** Points further apart than this say nothing about each other's noise. */
@@ -12,13 +16,11 @@ export const SPARSE_S = 10;
 
 /** The move from one point of a track to the next. */
 export interface Stride {
-  /** When it ended. */
-  t: number;
+  from: Sample;
+  to: Sample;
   seconds: number;
   /** Its length without noise. Jitter can make one negative; their sum is right. */
   lengthM: number;
-  /** How far it took the runner on, for telling standing from moving. */
-  headwayM: number;
   jitterM: number;
 }
 
@@ -96,17 +98,33 @@ export class StrideMeter {
     return { x: from.x + x * curved, y: from.y + y * curved, t: point.t };
   }
 
-  /** The furthest sample within the window, going one way from `index`. */
-  private edge(index: number, way: 1 | -1): Sample {
+  /** The furthest sample within `reachS`, going one way from `index`. */
+  private edge(index: number, way: 1 | -1, reachS: number): Sample {
     const from = this.samples[index]!;
     let edge = from;
-    for (let i = 1; i <= WINDOW_S; i++) {
+    for (let i = 1; i <= reachS; i++) {
       const sample = this.samples[index + i * way];
-      if (!sample || Math.abs(secondsApart(from, sample)) > WINDOW_S + 0.5)
-        break;
+      if (!sample || Math.abs(secondsApart(from, sample)) > reachS + 0.5) break;
       edge = sample;
     }
     return edge;
+  }
+
+  /** The direction of the longest chord around a stride that cuts no corner. */
+  private headingOf(index: number): { x: number; y: number } {
+    const from = this.samples[index]!;
+    const to = this.samples[index + 1]!;
+    for (let reachS = WINDOW_S; ; reachS--) {
+      const back = this.edge(index, -1, reachS);
+      const ahead = this.edge(index + 1, 1, reachS);
+      const lengthM = apartM(back, ahead);
+      const x = (ahead.x - back.x) / (lengthM || 1);
+      const y = (ahead.y - back.y) / (lengthM || 1);
+      const asideM =
+        ((from.x + to.x) / 2 - back.x) * y - ((from.y + to.y) / 2 - back.y) * x;
+      if (reachS === 1 || Math.abs(asideM) <= CORNER_JITTERS * this.jitterM)
+        return { x, y };
+    }
   }
 
   private measureNext(): void {
@@ -114,33 +132,16 @@ export class StrideMeter {
     const from = this.samples[index]!;
     const to = this.samples[index + 1]!;
     const seconds = secondsApart(from, to);
-    const rawM = apartM(from, to);
-    const { jitterM } = this.gauge;
-    let lengthM = rawM;
-    let headwayM = rawM;
+    const { jitterM } = this;
+    let lengthM = apartM(from, to);
 
-    if (seconds <= SPARSE_S) {
-      const back = this.edge(index, -1);
-      const ahead = this.edge(index + 1, 1);
-      const chordM = apartM(back, ahead);
-      const alongM =
-        ((to.x - from.x) * (ahead.x - back.x) +
-          (to.y - from.y) * (ahead.y - back.y)) /
-        (chordM || 1);
-      const noiseM = NOISE_JITTERS * jitterM;
-      const trueSquared = rawM * rawM - noiseM * noiseM;
-      lengthM = trueSquared > alongM * alongM ? Math.sqrt(trueSquared) : alongM;
-      headwayM =
-        noiseM > 0.1
-          ? Math.min(
-              lengthM,
-              (3 * chordM * seconds) / secondsApart(back, ahead) + noiseM,
-            )
-          : lengthM;
+    if (seconds <= SPARSE_S && jitterM > CLEAN_M) {
+      const heading = this.headingOf(index);
+      const alongM = (to.x - from.x) * heading.x + (to.y - from.y) * heading.y;
+      const trueSquared = lengthM ** 2 - (NOISE_JITTERS * jitterM) ** 2;
+      lengthM =
+        trueSquared > 0 ? Math.max(alongM, Math.sqrt(trueSquared)) : alongM;
     }
-    this.onStride({ t: to.t, seconds, lengthM, headwayM, jitterM });
+    this.onStride({ from, to, seconds, lengthM, jitterM });
   }
 }
-
-const apartM = (a: Sample, b: Sample): number =>
-  Math.sqrt((b.x - a.x) ** 2 + (b.y - a.y) ** 2);

@@ -77,6 +77,7 @@ export class RunTracker {
   private lastWithHr: TrackPoint | null = null;
   private position: Point | null = null;
   private restored: boolean;
+  private resumedAt = 0;
 
   constructor({
     course,
@@ -98,9 +99,12 @@ export class RunTracker {
   /** Takes one fix or a batch, in any order. Cues that the batch itself outran are left out. */
   addFixes(fixes: readonly Fix[]): Update {
     const update: Update = { points: [], cues: [] };
+    const signalWasOut = this.watch.isOut;
     for (const fix of [...fixes].sort((a, b) => a.t - b.t))
       this.addFix(fix, update);
-    update.cues = update.cues.filter(cue => !this.isStale(cue));
+    update.cues = update.cues.filter(
+      cue => !this.isStale(cue) && (signalWasOut || cue.kind !== 'signal_back'),
+    );
     return update;
   }
 
@@ -116,8 +120,10 @@ export class RunTracker {
     this.settle();
   }
 
-  resume(): void {
+  /** With the time `t`, fixes from the pause that arrive late are dropped too. */
+  resume(t = 0): void {
     if (this.status !== 'paused') return;
+    this.resumedAt = t;
     this.status = 'recording';
     this.watch.restart(null);
   }
@@ -135,7 +141,8 @@ export class RunTracker {
   /** Whether a cue that has waited for the voice would now mislead. */
   isStale(cue: Cue): boolean {
     if (cue.kind === 'signal_lost' || cue.kind === 'signal_weak')
-      return this.watch.signal === 'good';
+      return !this.watch.isOut;
+    if (cue.kind === 'signal_back') return this.watch.isOut;
     return this.guide?.isStale(cue) ?? false;
   }
 
@@ -161,7 +168,7 @@ export class RunTracker {
   private addFix(fix: Fix, { points, cues }: Update): void {
     if (this.status === 'paused' && isAccurate(fix))
       this.position = { lat: fix.lat, lng: fix.lng };
-    if (this.status !== 'recording') return;
+    if (this.status !== 'recording' || fix.t < this.resumedAt) return;
     const sinceLastMs = fix.t - (this.last?.t ?? -Infinity);
     const sinceStartMs = fix.t - (this.startedAt ?? fix.t);
     if (sinceStartMs < 0 || sinceLastMs < MIN_FIX_INTERVAL_MS) return;

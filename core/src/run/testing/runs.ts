@@ -1,5 +1,5 @@
 import { offsetBy } from '../../geo/distance.ts';
-import type { LatLng } from '../../geo/point.ts';
+import type { LatLng, Point } from '../../geo/point.ts';
 import { simulateRun, type SimulatedRun } from '../simulated-runner.ts';
 
 export const ORIGIN: LatLng = [37.5283, 126.9326];
@@ -43,4 +43,14 @@ export function runBody(
     endedAt: new Date(track.at(-1).t).toISOString(),
     track,
   };
+}
+
+/** The same fix, moved. */
+export function displaced<Fix extends Point>(
+  fix: Fix,
+  eastM: number,
+  northM = 0,
+): Fix {
+  const [lat, lng] = offsetBy([fix.lat, fix.lng], eastM, northM);
+  return { ...fix, lat, lng };
 }
