@@ -23,3 +23,8 @@ export const spotName = (
   { kind, name }: { kind: SpotKind; name: string },
   t: TFunction,
 ): string => name || spotKindName(kind, t);
+
+export const ratingText = (course: {
+  ratingAvg: number | null;
+  ratingCount: number;
+}): string => `★ ${course.ratingAvg?.toFixed(1)} (${course.ratingCount})`;

@@ -1,13 +1,13 @@
 import type { Turn } from '@route-crew/core/course/turn';
 import { callTurn, type Manoeuvre } from '@route-crew/core/guide/cue';
 import { turnSentence } from '@route-crew/core/guide/sentences';
-import { speak } from 'expo-speech';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/hooks/use-format';
 import { useTheme } from '~/hooks/use-theme';
+import { hush, say } from '~/lib/voice';
 import { Button } from '../button';
 import { IconButton } from '../icon-button';
 import { ListRow } from '../list-row';
@@ -62,11 +62,10 @@ export function CueList({ turns, firstRows = MORE_AT_ONCE, onSelect }: Props) {
                 icon="volume-medium-outline"
                 color="link"
                 label={t('Hear cue {{number}}', { number: i + 1 })}
-                onPress={() =>
-                  speak(turnSentence(called, format), {
-                    language: format.language,
-                  })
-                }
+                onPress={() => {
+                  hush();
+                  void say(turnSentence(called, format), format.language);
+                }}
               />
             }
           />

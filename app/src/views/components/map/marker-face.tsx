@@ -20,6 +20,7 @@ const STACKING: Partial<Record<MarkerKind, number>> = {
   finish: 4,
   start: 5,
   me: 6,
+  focus: 6,
 };
 
 export const stackingOf = ({ kind, selected }: MapMarker) =>
@@ -111,6 +112,18 @@ export function MarkerBadge({ kind, text, selected }: FaceProps) {
         >
           <Disc size={18} fill={PIN_COLOURS.me} />
         </View>
+      );
+    case 'focus':
+      return (
+        <View
+          style={{
+            width: 30,
+            height: 30,
+            borderRadius: 15,
+            borderWidth: 4,
+            borderColor: PIN_COLOURS.me,
+          }}
+        />
       );
     case 'distance':
       return (

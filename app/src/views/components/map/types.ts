@@ -37,6 +37,7 @@ export type MarkerKind =
   | 'home'
   | 'handle'
   | 'distance'
+  | 'focus'
   | 'me';
 
 export interface MapMarker {

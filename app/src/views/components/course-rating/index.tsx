@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useCourse } from '~/hooks/use-course';
+import { useTheme } from '~/hooks/use-theme';
+import { api } from '~/lib/react-query/api';
+import { Icon } from '../icon';
+import { MutationBanner } from '../retry-banner';
+import { Text } from '../text';
+
+const STARS = [1, 2, 3, 4, 5];
+
+interface Props {
+  courseId: string;
+  /** The key of a secret link. */
+  secretKey?: string;
+}
+
+/** Five stars, for a runner who has run the course. Anyone else sees nothing. */
+export function CourseRating({ courseId, secretKey }: Props) {
+  const { t } = useTranslation();
+  const { colors, space, touch } = useTheme();
+  const course = useCourse(courseId, secretKey).data;
+  const rate = api.useMutation('put', '/courses/{id}/rating');
+  if (!course?.canRate) return null;
+  const given = (!rate.error && rate.variables?.body?.stars) || course.myRating;
+
+  return (
+    <View
+      style={{
+        backgroundColor: colors.surface,
+        borderBottomWidth: 1,
+        borderColor: colors.border,
+      }}
+    >
+      <View
+        role="radiogroup"
+        aria-label={t('Your rating')}
+        style={{
+          flexDirection: 'row',
+          flexWrap: 'wrap',
+          alignItems: 'center',
+          justifyContent: 'space-between',
+          paddingHorizontal: space.m,
+          paddingVertical: space.xs,
+        }}
+      >
+        <Text bold>{given ? t('Your rating') : t('Rate this course')}</Text>
+        <View style={{ flexDirection: 'row' }}>
+          {STARS.map(stars => (
+            <Pressable
+              key={stars}
+              role="radio"
+              aria-label={t('{{stars}} of 5 stars', { stars })}
+              aria-checked={stars === given}
+              disabled={rate.isPending}
+              onPress={() =>
+                rate.mutate({
+                  params: { path: { id: courseId } },
+                  body: { stars, key: secretKey },
+                })
+              }
+              style={({ pressed }) => ({
+                width: touch,
+                height: touch,
+                alignItems: 'center',
+                justifyContent: 'center',
+                opacity: pressed ? 0.6 : 1,
+              })}
+            >
+              <Icon
+                name={stars <= (given ?? 0) ? 'star' : 'star-outline'}
+                size={28}
+                color="brand"
+              />
+            </Pressable>
+          ))}
+        </View>
+      </View>
+      <MutationBanner mutation={rate} />
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { distanceM } from '@route-crew/core/geo/distance';
+import { toLatLng, type LatLng } from '@route-crew/core/geo/point';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '~/hooks/use-format';
+import { useTheme } from '~/hooks/use-theme';
+import type { CourseSummary } from '~/lib/react-query/course-types';
+import { ratingText, surfaceName } from '~/util/course-words';
+import { ListRow } from '../list-row';
+import { RoutePicture } from '../route-picture';
+import { Text } from '../text';
+import { CourseTags } from './tags';
+
+interface Props {
+  course: CourseSummary;
+  onPress: () => void;
+  /** The user's position, to say how far away the start is. */
+  from?: LatLng;
+  trailing?: ReactNode;
+}
+
+export function CourseRow({ course, onPress, from, trailing }: Props) {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const format = useFormat();
+  const awayM = from && distanceM(from, toLatLng(course.start));
+  const facts = [
+    format.distance(course.distanceM),
+    course.elevGainM !== null && `↑ ${format.shortDistance(course.elevGainM)}`,
+    surfaceName(course.surface, t),
+    course.ratingAvg !== null && ratingText(course),
+  ];
+  const origin = [
+    awayM !== undefined &&
+      t('{{distance}} away', {
+        distance:
+          awayM < 300
+            ? format.shortDistance(awayM)
+            : format.distance(awayM, awayM < 20_000 ? 1 : 0),
+      }),
+    course.author.nickname,
+  ];
+  return (
+    <ListRow
+      leading={<RoutePicture points={course.thumbnail} />}
+      title={course.title}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      onPress={onPress}
+      trailing={trailing}
+    >
+      <View
+        style={{ flexDirection: 'row', alignItems: 'center', gap: space.xs }}
+      >
+        <CourseTags course={course} />
+        <Text size="small" color="muted" numberOfLines={1} style={{ flex: 1 }}>
+          {origin.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </ListRow>
+  );
+}

@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  REPORT_REASONS,
+  reportSchema,
+  type ReportReason,
+} from '@route-crew/core/course/course';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { api } from '~/lib/react-query/api';
+import type { Course } from '~/hooks/use-course';
+import { showToast } from '~/store/toast';
+import { Button } from '~/views/components/button';
+import { ChipChoice } from '~/views/components/chip-choice';
+import { FormInput } from '~/views/components/form-input';
+import { RetryBanner } from '~/views/components/retry-banner';
+import { Sheet } from '~/views/components/sheet';
+import { useViewer } from './use-viewer';
+
+interface Props {
+  course: Course;
+  secretKey: string | undefined;
+}
+
+/** The form outlives its sheet, so closing the sheet loses no typed note. */
+export function ReportButton({ course, secretKey }: Props) {
+  const { t } = useTranslation();
+  const { withAccount } = useViewer(course);
+  const [open, setOpen] = useState(false);
+  const [id, setId] = useState(randomUUID);
+  const form = useForm({ resolver: zodResolver(reportSchema) });
+  const report = api.useMutation('post', '/courses/{courseId}/reports', {
+    meta: { changesNothing: true },
+    onSuccess: () => {
+      setOpen(false);
+      setId(randomUUID());
+      form.reset();
+      showToast(t('Thank you. The operator will look at it.'));
+    },
+  });
+  const send = form.handleSubmit(details =>
+    report.mutate({
+      params: { path: { courseId: course.id } },
+      body: { ...details, id, key: secretKey },
+    }),
+  );
+  const names: Record<ReportReason, string> = {
+    unsafe: t('Unsafe'),
+    private_land: t('Private land'),
+    wrong_route: t('Blocked or wrong'),
+    offensive: t('Offensive'),
+    spam: t('Spam'),
+    other: t('Something else'),
+  };
+
+  return (
+    <>
+      <Button
+        small
+        kind="outline"
+        icon="flag-outline"
+        label={t('Report')}
+        onPress={withAccount(() => setOpen(true))}
+        style={{ flexGrow: 1 }}
+      />
+      <Sheet
+        title={t('Report this course')}
+        visible={open}
+        onClose={() => setOpen(false)}
+        footer={
+          <>
+            <RetryBanner error={report.error} onRetry={send} />
+            <Button
+              label={t('Send report')}
+              busy={report.isPending}
+              onPress={() => void send()}
+            />
+          </>
+        }
+      >
+        <Controller
+          control={form.control}
+          name="reason"
+          render={({ field, fieldState }) => (
+            <ChipChoice
+              label={t('What is wrong?')}
+              options={REPORT_REASONS.map(value => ({
+                value,
+                label: names[value],
+              }))}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error && t('Choose one.')}
+            />
+          )}
+        />
+        <FormInput
+          multiline
+          control={form.control}
+          name="note"
+          label={t('Details')}
+          hint={t('Optional. The author is not told who reported it.')}
+          invalid={t('Use up to {{most}} characters.', {
+            most: reportSchema.shape.note.unwrap().maxLength,
+          })}
+        />
+      </Sheet>
+    </>
+  );
+}
