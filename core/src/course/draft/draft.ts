@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { SURFACES, VISIBILITIES } from '../course.ts';
-import { EMPTY_SKETCH, sketchSchema } from './sketch.ts';
+import { EMPTY_SKETCH, sketchSchema, type Sketch } from './sketch.ts';
 
-/** The form as typed so far, valid or not. */
-const detailsSchema = z.object({
-  /** Null until the author types one: the imported file's name stands in. */
-  title: z.string().nullable(),
-  description: z.string(),
-  visibility: z.enum(VISIBILITIES),
-  /** Null leaves it to the paths. */
-  surface: z.enum(SURFACES).nullable(),
-});
+/** What the author has typed and picked so far, valid or not. */
+const detailsSchema = z
+  .object({
+    title: z.string(),
+    description: z.string(),
+    visibility: z.enum(VISIBILITIES),
+    surface: z.enum(SURFACES),
+  })
+  .partial();
 export type DraftDetails = z.infer<typeof detailsSchema>;
 
 /** An unsaved course, as the device keeps it. */
@@ -24,14 +24,12 @@ export const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-export const blankDraft = (id: string): Draft => ({
-  id,
-  onServer: 'no',
-  details: {
-    title: null,
-    description: '',
-    visibility: 'private',
-    surface: null,
-  },
-  sketch: EMPTY_SKETCH,
+export const blankDraft = (id: string): Draft => ({ id, onServer: 'no', details: {}, sketch: EMPTY_SKETCH });
+
+/** The form's values: the author's, else an imported file's. No surface leaves it to the paths. */
+export const formValues = (details: DraftDetails, { suggested }: Sketch) => ({
+  title: details.title ?? suggested.title ?? '',
+  description: details.description ?? suggested.description ?? '',
+  visibility: details.visibility ?? 'private',
+  surface: details.surface ?? suggested.surface,
 });

@@ -1,10 +1,13 @@
+import { distanceM } from '../../geo/distance.ts';
+import { toLatLng } from '../../geo/point.ts';
+import { spotsAlong } from '../spots-along.ts';
 import { trimCourse, type Stretch } from '../trim.ts';
 import {
   isLoop,
   PENDING,
   reverseLeg,
   STRAIGHT,
-  type Sketch,
+  type Sketch, type SketchSpot
 } from './sketch.ts';
 import { SAME_PLACE_M, splitLeg } from './split.ts';
 import { placeOfTap, tapAtM, traceSketch } from './trace.ts';
@@ -35,15 +38,27 @@ export function outAndBack(sketch: Sketch): Sketch {
   };
 }
 
-/** Continues one sketch with the line of another, by the paths between them. */
-export function append(sketch: Sketch, next: Sketch): Sketch {
-  if (sketch.taps.length === 0) return { ...next, spots: sketch.spots };
-  return {
-    ...sketch,
-    source: next.source,
-    taps: [...sketch.taps, ...next.taps],
-    legs: [...sketch.legs, PENDING, ...next.legs],
-  };
+/** Takes another line. Of the spots placed so far, those on the new line stay. */
+export function replaceLine(sketch: Sketch, next: Sketch): Sketch {
+  if (sketch.spots.length === 0) return next;
+  const passed = new Set(spotsAlong(traceSketch(next).polyline, sketch.spots).map(({ id }) => id));
+  return { ...next, spots: joinSpots(sketch.spots.filter(({ id }) => passed.has(id)), next.spots) };
+}
+
+/** Continues one line with another, by the paths between them. */
+export const append = (sketch: Sketch, next: Sketch): Sketch => ({
+  ...sketch,
+  source: next.source,
+  taps: [...sketch.taps, ...next.taps],
+  legs: [...sketch.legs, ...(sketch.taps.length > 0 ? [PENDING] : []), ...next.legs],
+  spots: joinSpots(sketch.spots, next.spots),
+});
+
+/** A file that was exported from this course brings the same spots again. */
+function joinSpots(own: SketchSpot[], brought: SketchSpot[]): SketchSpot[] {
+  const isKnown = (spot: SketchSpot) =>
+    own.some(other => other.kind === spot.kind && distanceM(toLatLng(other), toLatLng(spot)) < SAME_PLACE_M);
+  return [...own, ...brought.filter(spot => !isKnown(spot))];
 }
 
 /** Keeps one stretch, and drops the taps and spots of the rest. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { latLngSchema, type LatLng } from '../../geo/point.ts';
-import { COURSE_SOURCES } from '../course.ts';
+import { COURSE_SOURCES, SURFACES } from '../course.ts';
 import { spotInputSchema } from '../spot.ts';
 
 export const STRAIGHT_REASONS = [
@@ -43,8 +43,8 @@ export const sketchSchema = z
     legs: z.array(legSchema),
     spots: z.array(spotSchema),
     source: z.enum(COURSE_SOURCES),
-    /** The title that an imported file suggests. */
-    name: z.string(),
+    /** What an imported file says of itself. It goes with the line, on Undo too. */
+    suggested: z.object({ title: z.string(), description: z.string(), surface: z.enum(SURFACES) }).partial(),
   })
   .refine(({ taps, legs }) => legs.length === Math.max(0, taps.length - 1));
 export type Sketch = z.infer<typeof sketchSchema>;
@@ -54,7 +54,7 @@ export const EMPTY_SKETCH: Sketch = {
   legs: [],
   spots: [],
   source: 'drawn',
-  name: '',
+  suggested: {},
 };
 
 export const PENDING: Leg = { kind: 'pending' };
