@@ -24,12 +24,17 @@ export const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-export const blankDraft = (id: string): Draft => ({ id, onServer: 'no', details: {}, sketch: EMPTY_SKETCH });
+export const blankDraft = (id: string): Draft => ({
+  id,
+  onServer: 'no',
+  details: {},
+  sketch: EMPTY_SKETCH,
+});
 
-/** The form's values: the author's, else an imported file's. No surface leaves it to the paths. */
+/** The form's values: the author's, else an imported file's. What has no value is left to the server. */
 export const formValues = (details: DraftDetails, { suggested }: Sketch) => ({
   title: details.title ?? suggested.title ?? '',
   description: details.description ?? suggested.description ?? '',
-  visibility: details.visibility ?? 'private',
+  visibility: details.visibility,
   surface: details.surface ?? suggested.surface,
 });

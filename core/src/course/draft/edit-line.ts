@@ -7,7 +7,8 @@ import {
   PENDING,
   reverseLeg,
   STRAIGHT,
-  type Sketch, type SketchSpot
+  type Sketch,
+  type SketchSpot,
 } from './sketch.ts';
 import { SAME_PLACE_M, splitLeg } from './split.ts';
 import { placeOfTap, tapAtM, traceSketch } from './trace.ts';
@@ -41,8 +42,16 @@ export function outAndBack(sketch: Sketch): Sketch {
 /** Takes another line. Of the spots placed so far, those on the new line stay. */
 export function replaceLine(sketch: Sketch, next: Sketch): Sketch {
   if (sketch.spots.length === 0) return next;
-  const passed = new Set(spotsAlong(traceSketch(next).polyline, sketch.spots).map(({ id }) => id));
-  return { ...next, spots: joinSpots(sketch.spots.filter(({ id }) => passed.has(id)), next.spots) };
+  const passed = new Set(
+    spotsAlong(traceSketch(next).polyline, sketch.spots).map(({ id }) => id),
+  );
+  return {
+    ...next,
+    spots: joinSpots(
+      sketch.spots.filter(({ id }) => passed.has(id)),
+      next.spots,
+    ),
+  };
 }
 
 /** Continues one line with another, by the paths between them. */
@@ -50,14 +59,22 @@ export const append = (sketch: Sketch, next: Sketch): Sketch => ({
   ...sketch,
   source: next.source,
   taps: [...sketch.taps, ...next.taps],
-  legs: [...sketch.legs, ...(sketch.taps.length > 0 ? [PENDING] : []), ...next.legs],
+  legs: [
+    ...sketch.legs,
+    ...(sketch.taps.length > 0 ? [PENDING] : []),
+    ...next.legs,
+  ],
   spots: joinSpots(sketch.spots, next.spots),
 });
 
 /** A file that was exported from this course brings the same spots again. */
 function joinSpots(own: SketchSpot[], brought: SketchSpot[]): SketchSpot[] {
   const isKnown = (spot: SketchSpot) =>
-    own.some(other => other.kind === spot.kind && distanceM(toLatLng(other), toLatLng(spot)) < SAME_PLACE_M);
+    own.some(
+      other =>
+        other.kind === spot.kind &&
+        distanceM(toLatLng(other), toLatLng(spot)) < SAME_PLACE_M,
+    );
   return [...own, ...brought.filter(spot => !isKnown(spot))];
 }
 

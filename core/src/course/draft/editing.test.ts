@@ -4,7 +4,14 @@ import { distanceM } from '../../geo/distance.ts';
 import { pointAt } from '../../geo/line.ts';
 import { toPoint } from '../../geo/point.ts';
 import { at } from '../testing/lines.ts';
-import { append, closeLoop, outAndBack, replaceLine, reverse, trim } from './edit-line.ts';
+import {
+  append,
+  closeLoop,
+  outAndBack,
+  replaceLine,
+  reverse,
+  trim,
+} from './edit-line.ts';
 import {
   deleteTap,
   extend,
@@ -130,9 +137,20 @@ describe('an imported line', () => {
   });
 
   it('keeps the spots that it passes when it replaces a drawing, each once', () => {
-    const spot = (id, northM) => ({ id, kind: 'water', name: '', ...toPoint(at(500, northM)) });
-    const before = { ...drawn([0, 0], [500, 700]), spots: [spot('near', 10), spot('far', 700)] };
-    const { spots } = replaceLine(before, { ...sketch, spots: [spot('same', 10), spot('new', 30)] });
+    const spot = (id, northM) => ({
+      id,
+      kind: 'water',
+      name: '',
+      ...toPoint(at(500, northM)),
+    });
+    const before = {
+      ...drawn([0, 0], [500, 700]),
+      spots: [spot('near', 10), spot('far', 700)],
+    };
+    const { spots } = replaceLine(before, {
+      ...sketch,
+      spots: [spot('same', 10), spot('new', 30)],
+    });
     expect(spots.map(({ id }) => id)).toEqual(['near', 'new']);
   });
 

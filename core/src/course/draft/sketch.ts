@@ -44,7 +44,13 @@ export const sketchSchema = z
     spots: z.array(spotSchema),
     source: z.enum(COURSE_SOURCES),
     /** What an imported file says of itself. It goes with the line, on Undo too. */
-    suggested: z.object({ title: z.string(), description: z.string(), surface: z.enum(SURFACES) }).partial(),
+    suggested: z
+      .object({
+        title: z.string(),
+        description: z.string(),
+        surface: z.enum(SURFACES),
+      })
+      .partial(),
   })
   .refine(({ taps, legs }) => legs.length === Math.max(0, taps.length - 1));
 export type Sketch = z.infer<typeof sketchSchema>;

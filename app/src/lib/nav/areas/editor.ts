@@ -1,4 +1,6 @@
-import { UpcomingScene } from '~/views/scenes/upcoming';
+import { CourseEditorScene } from '~/views/scenes/course-editor';
+import { CourseEditorDetailsScene } from '~/views/scenes/course-editor-details';
+import { OpenedFileWatcher } from '~/views/scenes/course-editor/import/opened-file-watcher';
 import type { Area } from '../area';
 
 export type EditorRoutes = {
@@ -11,14 +13,21 @@ export type EditorRoutes = {
         lng?: string;
       }
     | undefined;
+  CourseEditorDetails: { id?: string } | undefined;
 };
 
 export const editorArea: Area<EditorRoutes> = {
   screens: {
     CourseEditor: {
-      scene: UpcomingScene,
+      scene: CourseEditorScene,
       title: t => t('Course editor'),
       path: 'editor',
     },
+    CourseEditorDetails: {
+      scene: CourseEditorDetailsScene,
+      title: t => t('Course details'),
+      path: 'editor/details',
+    },
   },
+  Watcher: OpenedFileWatcher,
 };

@@ -1,0 +1,1 @@
+export type Shortcut = 'undo' | 'redo' | 'delete' | 'cancel';

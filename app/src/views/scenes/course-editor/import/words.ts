@@ -1,0 +1,39 @@
+import { GpxRefusal, type GpxWarning } from '@route-crew/core/gpx/problems';
+import { formatShortDistance, type Units } from '@route-crew/core/text/units';
+import type { TFunction } from 'i18next';
+
+/** The parser words a refusal in English, and other languages translate its code. */
+export function refusalText(error: unknown, t: TFunction): string {
+  if (!(error instanceof GpxRefusal))
+    return t(
+      'This file could not be opened. Save it to this device and try again.',
+    );
+  return t(`error.${error.code}`, { defaultValue: error.message });
+}
+
+export const warningText = (
+  { code, value }: GpxWarning,
+  units: Units,
+  t: TFunction,
+): string =>
+  ({
+    gap_joined: t(
+      'Gaps in this file were joined by straight lines, the longest of {{gap}}.',
+      { gap: formatShortDistance(value, units) },
+    ),
+    parts_far_apart: t(
+      'This file has {{value}} parts that lie far apart. Only one is taken.',
+      { value },
+    ),
+    points_unreadable: t(
+      'Points with no readable position were left out: {{value}}.',
+      { value },
+    ),
+    points_thinned: t('The line was simplified to {{value}} points.', {
+      value,
+    }),
+    spots_left_out: t(
+      'Waypoints beyond the limit for a course were left out: {{value}}.',
+      { value },
+    ),
+  })[code];

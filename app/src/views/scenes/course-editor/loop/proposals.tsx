@@ -1,0 +1,82 @@
+import { climbM } from '@route-crew/core/course/elevation';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useFormat } from '~/hooks/use-format';
+import { useTheme } from '~/hooks/use-theme';
+import { climbText } from '~/util/draft-words';
+import { Button } from '~/views/components/button';
+import { RoutePicture } from '~/views/components/route-picture';
+import { Text } from '~/views/components/text';
+import type { LoopMaker } from './use-loop-maker';
+
+interface Props {
+  maker: LoopMaker;
+  loops: NonNullable<LoopMaker['loops']>;
+}
+
+export function Proposals({ maker, loops }: Props) {
+  const { t } = useTranslation();
+  const { colors, space, radius } = useTheme();
+  const format = useFormat();
+  return (
+    <View style={{ padding: space.m, paddingBottom: space.xs, gap: space.xs }}>
+      <View
+        role="radiogroup"
+        aria-label={t('Loops')}
+        style={{ flexDirection: 'row', gap: space.s }}
+      >
+        {loops.map(({ polyline, distanceM, elevations }, i) => (
+          <Pressable
+            key={i}
+            role="radio"
+            aria-checked={i === maker.chosen}
+            aria-label={t('Loop {{number}}, {{distance}}', {
+              number: i + 1,
+              distance: format.distance(distanceM),
+            })}
+            onPress={() => maker.choose(i)}
+            style={({ pressed }) => ({
+              flex: 1,
+              alignItems: 'center',
+              padding: space.xs,
+              borderWidth: 2,
+              borderRadius: radius,
+              borderColor: i === maker.chosen ? colors.brand : colors.border,
+              opacity: pressed ? 0.7 : 1,
+            })}
+          >
+            <RoutePicture points={polyline} width={64} height={48} />
+            <Text bold figures>
+              {format.distance(distanceM)}
+            </Text>
+            {elevations && (
+              <Text centred size="caption" color="muted">
+                {climbText(climbM(elevations), format.units, t)}
+              </Text>
+            )}
+          </Pressable>
+        ))}
+      </View>
+      <View
+        style={{
+          flexDirection: 'row',
+          flexWrap: 'wrap',
+          justifyContent: 'flex-end',
+          columnGap: space.m,
+        }}
+      >
+        <Button
+          small
+          kind="link"
+          label={t('Try another')}
+          onPress={maker.askAgain}
+        />
+        <Button
+          small
+          label={maker.replacesLine ? t('Replace my line') : t('Use this loop')}
+          onPress={maker.take}
+        />
+      </View>
+    </View>
+  );
+}
