@@ -1,4 +1,4 @@
-import { boundsOf } from '../geo/bounds.ts';
+import { boundsOf, type Bounds } from '../geo/bounds.ts';
 import { distanceM, scaleAt } from '../geo/distance.ts';
 import { wrapDegrees, type LatLng } from '../geo/point.ts';
 import { simplify } from '../geo/simplify.ts';
@@ -19,6 +19,8 @@ export interface RoutePicture {
   path: string;
   start: Pixel;
   finish: Pixel;
+  /** The ground that the frame covers. Near the antimeridian it runs past 180°. */
+  bounds: Bounds;
   /** Places anything else, such as a spot, in the same picture. */
   project: (point: LatLng) => Pixel;
 }
@@ -52,7 +54,16 @@ export function routePicture(
     .map(project)
     .map(({ x, y }, i) => `${i === 0 ? 'M' : 'L'}${x} ${y}`)
     .join('');
+  const [lat, lng] = [(south + north) / 2, first[1] + (west + east) / 2];
+  const halfLat = height / 2 / pixelsPerM / mPerLat;
+  const halfLng = width / 2 / pixelsPerM / mPerLng;
   return {
+    bounds: {
+      west: lng - halfLng,
+      south: lat - halfLat,
+      east: lng + halfLng,
+      north: lat + halfLat,
+    },
     path,
     start: project(first),
     finish: project(polyline.at(-1)!),

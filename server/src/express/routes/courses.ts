@@ -1,4 +1,8 @@
 import {
+  getAndroidAssociation,
+  getAppleAssociation,
+} from '../../controllers/app-links.ts';
+import {
   getReports,
   hideCourse,
   postReport,
@@ -24,6 +28,7 @@ import {
   removeCourse,
   removeSecretLink,
 } from '../../controllers/courses.ts';
+import { getSharePage, getSharePreview } from '../../controllers/share.ts';
 import {
   getMySpots,
   getSpots,
@@ -50,6 +55,11 @@ export const coursesRoutes: Routes = {
   'post /courses/:courseId/reports': postReport,
   'get /me/courses': getMyCourses,
   'get /me/saved-courses': getSavedCourses,
+
+  'get /c/:id': getSharePage,
+  'get /c/:id/preview.png': getSharePreview,
+  'get /.well-known/apple-app-site-association': getAppleAssociation,
+  'get /.well-known/assetlinks.json': getAndroidAssociation,
 
   'get /spots': getSpots,
   'post /spots': postSpot,

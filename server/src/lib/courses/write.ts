@@ -88,7 +88,10 @@ export async function changeCourse(
           surfaceChosen: before.surfaceChosen || surface !== undefined,
           // So that going private again shuts out everyone.
           secretKey: publishes ? null : undefined,
-          updatedAt: new Date(),
+          // Pictures are kept by this time, so it moves on even within a millisecond.
+          updatedAt: new Date(
+            Math.max(Date.now(), before.updatedAt.getTime() + 1),
+          ),
           ...(title && searchColumns(title)),
           ...shape?.columns,
         })

@@ -1,0 +1,30 @@
+import sharp from 'sharp';
+import { requireCourse } from '../courses/access.ts';
+import { readCourseWithLine } from '../courses/detail.ts';
+import type { Services } from '../services.ts';
+import { routeDrawing } from './drawings.ts';
+import { recentDrawings } from './recent.ts';
+
+/** The size that messengers ask for. */
+export const PREVIEW = { width: 1200, height: 630 };
+const SCALE = 2;
+
+const recentPreview = recentDrawings<Buffer>();
+
+/** The PNG of a public course for a link's preview, or a 404. */
+export const previewOf = async (services: Services, id: string) =>
+  recentPreview(await requireCourse(services.db, id, {}), () =>
+    paint(services, id),
+  );
+
+async function paint({ db, paths }: Services, id: string) {
+  const { line } = await readCourseWithLine(db, id, {});
+  const { text } = routeDrawing(paths, line.polyline, {
+    width: PREVIEW.width / SCALE,
+    height: PREVIEW.height / SCALE,
+    padding: 30,
+  });
+  return sharp(Buffer.from(text), { density: 72 * SCALE })
+    .png()
+    .toBuffer();
+}

@@ -1,0 +1,63 @@
+import type { Language } from '@route-crew/core/text/units';
+
+const en = {
+  locale: 'en_US',
+  by: (nickname: string) => `By ${nickname}`,
+  aRunner: 'a runner',
+  map: 'Map of the course',
+  distance: 'Distance',
+  climb: 'Climb',
+  surface: 'Surface',
+  rating: 'Rating',
+  unknown: 'Unknown',
+  elevation: 'Elevation',
+  spots: 'Along the way',
+  openApp: 'Open in the app',
+  openWeb: 'Open on the web',
+  download: 'Download GPX',
+  pitch: 'The app speaks each turn before you reach it.',
+  secret: 'This is a private course. Anyone who has this link can see it.',
+  secretPreview: 'A private running course, shared with you.',
+  goneTitle: 'This course is not available',
+  gone: 'It may be private or deleted, or its link may have been revoked. Ask the sender for a new link.',
+  browse: 'Find other courses',
+  surfaces: { paved: 'Paved', trail: 'Trail', track: 'Track', mixed: 'Mixed' },
+  spotKinds: {
+    water: 'Water',
+    toilet: 'Toilet',
+    locker: 'Locker',
+    view: 'View',
+  },
+};
+
+const ko: typeof en = {
+  locale: 'ko_KR',
+  by: nickname => `만든 사람: ${nickname}`,
+  aRunner: '러너',
+  map: '코스 지도',
+  distance: '거리',
+  climb: '상승 고도',
+  surface: '노면',
+  rating: '평점',
+  unknown: '알 수 없음',
+  elevation: '고도',
+  spots: '코스 주변 스팟',
+  openApp: '앱에서 열기',
+  openWeb: '웹에서 열기',
+  download: 'GPX 내려받기',
+  pitch: '앱이 갈림길마다 미리 음성으로 안내해요.',
+  secret: '비공개 코스예요. 이 링크가 있는 사람은 누구나 볼 수 있어요.',
+  secretPreview: '비공개 러닝 코스를 공유받았어요.',
+  goneTitle: '코스를 볼 수 없어요',
+  gone: '비공개이거나 삭제된 코스, 또는 해제된 링크예요. 보낸 사람에게 새 링크를 요청해 보세요.',
+  browse: '다른 코스 찾기',
+  surfaces: { paved: '포장길', trail: '흙길', track: '트랙', mixed: '혼합' },
+  spotKinds: {
+    water: '음수대',
+    toilet: '화장실',
+    locker: '보관함',
+    view: '전망',
+  },
+};
+
+export const WORDS: Record<Language, typeof en> = { en, ko };
