@@ -128,6 +128,32 @@ CREATE TABLE "publications" (
 	CONSTRAINT "publications_user_id_kind_ref_id_pk" PRIMARY KEY("user_id","kind","ref_id")
 );
 --> statement-breakpoint
+CREATE TABLE "rentals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"station_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"size_mm" integer,
+	"locker" integer,
+	"slot_start" timestamp (3) with time zone NOT NULL,
+	"code" char(6) NOT NULL,
+	"status" text NOT NULL,
+	"price" numeric,
+	"currency" text,
+	"free" boolean NOT NULL,
+	"free_pair_month" text,
+	"bag_description" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"picked_up_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"cancelled_by" text,
+	"cancel_reason" text,
+	CONSTRAINT "rentals_active_until_ended" CHECK (("rentals"."status" in ('requested', 'picked_up')) = ("rentals"."ended_at" is null)),
+	CONSTRAINT "rentals_size_or_locker" CHECK (("rentals"."kind" = 'shoes') = ("rentals"."size_mm" is not null) and ("rentals"."kind" = 'luggage') = ("rentals"."locker" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "request_counts" (
 	"minute" integer NOT NULL,
 	"key" text NOT NULL,
@@ -179,6 +205,15 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "shoe_stock" (
+	"station_id" uuid NOT NULL,
+	"size_mm" integer NOT NULL,
+	"pairs" integer NOT NULL,
+	"available" integer NOT NULL,
+	CONSTRAINT "shoe_stock_station_id_size_mm_pk" PRIMARY KEY("station_id","size_mm"),
+	CONSTRAINT "shoe_stock_within_pairs" CHECK ("shoe_stock"."available" between 0 and "shoe_stock"."pairs")
+);
+--> statement-breakpoint
 CREATE TABLE "single_uses" (
 	"kind" text NOT NULL,
 	"hash" text NOT NULL,
@@ -197,11 +232,29 @@ CREATE TABLE "spots" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "station_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "station_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"station_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"action" text NOT NULL,
+	"by" text NOT NULL,
+	"actor_id" uuid,
+	"subject_id" uuid,
+	"details" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "stations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"address" text,
+	"phone" text,
+	"time_zone" text NOT NULL,
+	"opening_hours" jsonb NOT NULL,
+	"closed_days" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"locker_slots" integer NOT NULL,
+	"prices" jsonb,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -255,14 +308,20 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_flash_run_id_flash_runs_id_fk" FOREIGN KEY ("flash_run_id") REFERENCES "public"."flash_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "publications" ADD CONSTRAINT "publications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rentals" ADD CONSTRAINT "rentals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rentals" ADD CONSTRAINT "rentals_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hidden_circles" ADD CONSTRAINT "hidden_circles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "run_details" ADD CONSTRAINT "run_details_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_flash_run_id_flash_runs_id_fk" FOREIGN KEY ("flash_run_id") REFERENCES "public"."flash_runs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shoe_stock" ADD CONSTRAINT "shoe_stock_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spots" ADD CONSTRAINT "spots_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spots" ADD CONSTRAINT "spots_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "station_log" ADD CONSTRAINT "station_log_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "station_log" ADD CONSTRAINT "station_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "station_log" ADD CONSTRAINT "station_log_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_is_staff_of_station_id_stations_id_fk" FOREIGN KEY ("is_staff_of_station_id") REFERENCES "public"."stations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_events" ADD CONSTRAINT "xp_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "body_entries_user_id_date_created_at_id_index" ON "body_entries" USING btree ("user_id","date","created_at","id");--> statement-breakpoint
@@ -281,6 +340,15 @@ CREATE INDEX "flash_runs_course_id_index" ON "flash_runs" USING btree ("course_i
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_flash_run_id_index" ON "notifications" USING btree ("flash_run_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "rentals_active_code" ON "rentals" USING btree ("code") WHERE "rentals"."ended_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "rentals_one_active_pair" ON "rentals" USING btree ("user_id") WHERE "rentals"."ended_at" is null and "rentals"."kind" = 'shoes';--> statement-breakpoint
+CREATE UNIQUE INDEX "rentals_active_locker" ON "rentals" USING btree ("station_id","locker") WHERE "rentals"."ended_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "rentals_monthly_free_pair" ON "rentals" USING btree ("user_id","free_pair_month") WHERE "rentals"."free_pair_month" is not null;--> statement-breakpoint
+CREATE INDEX "rentals_waiting" ON "rentals" USING btree ("slot_start") WHERE "rentals"."status" = 'requested';--> statement-breakpoint
+CREATE INDEX "rentals_code_station_id_index" ON "rentals" USING btree ("code","station_id");--> statement-breakpoint
+CREATE INDEX "rentals_booking_id_index" ON "rentals" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "rentals_user_id_created_at_index" ON "rentals" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "rentals_user_id_ended_at_index" ON "rentals" USING btree ("user_id","ended_at");--> statement-breakpoint
 CREATE INDEX "hidden_circles_user_id_lat_index" ON "hidden_circles" USING btree ("user_id","lat");--> statement-breakpoint
 CREATE INDEX "runs_user_id_started_at_id_index" ON "runs" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "runs_counted" ON "runs" USING btree ("user_id","started_at","distance_m") WHERE "runs"."uncounted_reason" is null;--> statement-breakpoint
@@ -291,6 +359,10 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "spots_author_id_created_at_index" ON "spots" USING btree ("author_id","created_at");--> statement-breakpoint
 CREATE INDEX "spots_course_id_index" ON "spots" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "spots_place_index" ON "spots" USING gist (point(lng, lat));--> statement-breakpoint
+CREATE INDEX "station_log_station_id_id_index" ON "station_log" USING btree ("station_id","id");--> statement-breakpoint
+CREATE INDEX "station_log_actor_id_index" ON "station_log" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "station_log_subject_id_index" ON "station_log" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "stations_lat_index" ON "stations" USING btree ("lat");--> statement-breakpoint
 CREATE INDEX "users_is_staff_of_station_id_index" ON "users" USING btree ("is_staff_of_station_id") WHERE "users"."is_staff_of_station_id" is not null;--> statement-breakpoint
 CREATE INDEX "wrong_guesses_key_expires_at_index" ON "wrong_guesses" USING btree ("key","expires_at");--> statement-breakpoint
 CREATE INDEX "xp_events_user_id_index" ON "xp_events" USING btree ("user_id");

@@ -44,23 +44,3 @@ export type NewStation = z.infer<typeof newStationSchema>;
 /** Sizes that `shoes` leaves out keep their pairs. */
 export const stationChangesSchema = fields.partial();
 export type StationChanges = z.infer<typeof stationChangesSchema>;
-
-/** What a station's log records. */
-export const STATION_ACTIONS = [
-  'requested',
-  'picked_up',
-  'returned',
-  'returned_without_code',
-  'cancelled_by_runner',
-  'cancelled_by_store',
-  'expired',
-  'size_swapped',
-  'written_off',
-  'pairs_changed',
-  'day_closed',
-  'day_reopened',
-  'station_edited',
-  'staff_granted',
-  'staff_revoked',
-] as const;
-export type StationAction = (typeof STATION_ACTIONS)[number];

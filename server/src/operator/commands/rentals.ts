@@ -1,3 +1,184 @@
-import type { Command } from '../command.ts';
+import timeZoneAt from '@photostructure/tz-lookup';
+import { pointSchema } from '@route-crew/core/geo/point';
+import { z } from 'zod';
+import type {
+  logOutput,
+  stationOutput,
+} from '../../controllers/rental-output.ts';
+import {
+  OperatorError,
+  type Command,
+  type CommandContext,
+} from '../command.ts';
+import { readStationOptions, stationOptions } from '../station-options.ts';
+import { showAccount } from './account.ts';
 
-export const rentalsCommands: Command[] = [];
+type Station = z.output<typeof stationOutput> & {
+  staff?: { id: string; nickname: string | null; email: string | null }[];
+};
+
+const oneLine = (text: string) => text.replace(/\s+/g, ' ');
+
+async function allStations({ api }: CommandContext): Promise<Station[]> {
+  const stations: Station[] = [];
+  let cursor: string | null = '';
+  while (cursor !== null) {
+    const page: { stations: Station[]; nextCursor: string | null } = await api(
+      'GET',
+      `/admin/stations?limit=100&cursor=${cursor}`,
+    );
+    stations.push(...page.stations);
+    cursor = page.nextCursor;
+  }
+  return stations;
+}
+
+async function findStation(context: CommandContext, nameOrId: string) {
+  const ids = z.uuid().safeParse(nameOrId).success
+    ? [nameOrId]
+    : (await allStations(context))
+        .filter(({ name }) => name.toLowerCase() === nameOrId.toLowerCase())
+        .map(({ id }) => id);
+  if (ids.length !== 1)
+    throw new OperatorError(
+      `${ids.length} stations are named "${nameOrId}". Give an id from "station list".`,
+    );
+  return context.api<Station>('GET', `/admin/stations/${ids[0]}`);
+}
+
+function printStation({ print }: CommandContext, station: Station) {
+  const { prices, shoes, stock } = station;
+  const price = (amount?: number | null) =>
+    amount == null ? 'ask at the counter' : `${amount} ${prices?.currency}`;
+  const facts = {
+    Name: station.name,
+    Id: station.id,
+    At: `${station.lat},${station.lng} (${station.timeZone})`,
+    Address: station.address,
+    Phone: station.phone,
+    Hours: station.hours,
+    Closed: station.closedDays.filter(day => day >= station.today).join(', '),
+    Shoes: shoes
+      .map(
+        ({ sizeMm, pairs }, i) =>
+          `${sizeMm}: ${stock[i]?.available} of ${pairs}`,
+      )
+      .join(', '),
+    Lockers: `${station.lockersAvailable} of ${station.lockerSlots}`,
+    Prices: `shoes ${price(prices?.shoes)}, bag ${price(prices?.luggage)}`,
+    Staff: station.staff
+      ?.map(({ id, nickname, email }) => `${nickname} <${email ?? id}>`)
+      .join(', '),
+  };
+  for (const [label, value] of Object.entries(facts))
+    if (value) print(`${label.padEnd(10)} ${oneLine(value)}`);
+}
+
+async function assign(
+  context: CommandContext,
+  who: string,
+  station: Station | null,
+) {
+  const { id: userId } = await showAccount(context, who);
+  await context.confirm(
+    station
+      ? `Make this account staff of ${station.name}?`
+      : 'Take away its staff role?',
+  );
+  const stationId = station?.id ?? null;
+  await context.api('PUT', '/admin/staff', { userId, stationId });
+  context.print(station ? 'It is now staff.' : 'It is no longer staff.');
+}
+
+export const rentalsCommands: Command[] = [
+  {
+    name: 'station add',
+    args: [],
+    options: stationOptions,
+    summary: 'Add a station. It needs --name, --at and --hours',
+    async run(context) {
+      const given = readStationOptions(context.options);
+      const at = pointSchema.safeParse(given).data;
+      if (!given.name || !at || !given.openingHours)
+        throw new OperatorError('Give --name, --at=LAT,LNG and --hours.');
+      const station = await context.api<Station>('POST', '/admin/stations', {
+        ...given,
+        timeZone: given.timeZone ?? timeZoneAt(at.lat, at.lng),
+        lockerSlots: given.lockerSlots ?? 0,
+        shoes: given.shoes ?? [],
+      });
+      printStation(context, station);
+    },
+  },
+  {
+    name: 'station edit',
+    args: ['STATION'],
+    options: stationOptions,
+    summary: 'Change what the options name, and nothing else',
+    async run(context, which) {
+      const { id, name, prices } = await findStation(context, which);
+      const changes = readStationOptions(context.options, prices);
+      if (changes.openingHours || changes.timeZone)
+        await context.confirm(
+          `Requests at ${name} outside its new hours will be cancelled. Go on?`,
+        );
+      printStation(
+        context,
+        await context.api('PATCH', `/admin/stations/${id}`, changes),
+      );
+    },
+  },
+  {
+    name: 'station list',
+    args: [],
+    summary: 'List every station',
+    async run(context) {
+      const stations = await allStations(context);
+      for (const { id, name, hours } of stations)
+        context.print(`${id}  ${oneLine(name)}  (${hours})`);
+      if (stations.length === 0) context.print('There is no station yet.');
+    },
+  },
+  {
+    name: 'station show',
+    args: ['STATION'],
+    summary: 'Show its hours, stock, prices and staff',
+    run: async (context, which) =>
+      printStation(context, await findStation(context, which)),
+  },
+  {
+    name: 'station log',
+    args: ['STATION'],
+    options: { cursor: { type: 'string' } },
+    summary: 'Show its latest 100 changes, with who made them',
+    async run(context, which) {
+      const { id } = await findStation(context, which);
+      const cursor = encodeURIComponent(String(context.options.cursor ?? ''));
+      const log = await context.api<z.output<typeof logOutput>>(
+        'GET',
+        `/admin/stations/${id}/log?limit=100&cursor=${cursor}`,
+      );
+      for (const { at, action, by, actor, subject, details } of log.entries) {
+        const facts = Object.entries({ for: subject, ...details })
+          .filter(([name, value]) => value !== null && name !== 'rentalId')
+          .map(([name, value]) => `${name}=${value}`);
+        const who = actor ? `${by} ${actor}` : by;
+        context.print(oneLine(`${at} ${action} by ${who}: ${facts.join(' ')}`));
+      }
+      if (log.nextCursor) context.print(`Older: --cursor ${log.nextCursor}`);
+    },
+  },
+  {
+    name: 'staff grant',
+    args: ['EMAIL_OR_ID', 'STATION'],
+    summary: 'Show whose account it is, then make it staff of the station',
+    run: async (context, who, which) =>
+      assign(context, who, await findStation(context, which)),
+  },
+  {
+    name: 'staff revoke',
+    args: ['EMAIL_OR_ID'],
+    summary: 'Show whose account it is, then take away its staff role',
+    run: (context, who) => assign(context, who, null),
+  },
+];

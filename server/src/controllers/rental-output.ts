@@ -1,0 +1,113 @@
+import { publicUserSchema } from '@route-crew/core/account/user';
+import { openingHoursSchema } from '@route-crew/core/rental/hours';
+import {
+  CANCELLATIONS,
+  RENTAL_KINDS,
+  RENTAL_STATUSES,
+} from '@route-crew/core/rental/rental';
+import {
+  ACTORS,
+  logDetailsSchema,
+  STATION_ACTIONS,
+} from '@route-crew/core/rental/station-log';
+import { ez } from 'express-zod-api';
+import { z } from 'zod';
+import { nextCursorSchema } from '../lib/paging.ts';
+
+const time = ez.dateOut();
+
+/** What a booking keeps of its station: enough to find it and to know its hours offline. */
+const placeOutput = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  address: z.string().nullable(),
+  phone: z.string().nullable(),
+  timeZone: z.string(),
+  openingHours: openingHoursSchema,
+  closedDays: z.array(z.string()),
+});
+
+export const stationOutput = placeOutput.extend({
+  hours: z.string(),
+  /** The date at the station. */
+  today: z.string(),
+  openNow: z.boolean(),
+  /** Null while it is closed, and where no closing is in sight. */
+  closesAt: time.nullable(),
+  opensAt: time.nullable(),
+  prices: z
+    .object({
+      currency: z.string(),
+      shoes: z.number().nullable(),
+      luggage: z.number().nullable(),
+    })
+    .nullable(),
+  shoes: z.array(z.object({ sizeMm: z.int(), pairs: z.int() })),
+  stock: z.array(z.object({ sizeMm: z.int(), available: z.int() })),
+  lockerSlots: z.int(),
+  lockersAvailable: z.int(),
+});
+
+/** With no code. An output drops every field that it does not name. */
+const uncodedRental = z.object({
+  id: z.uuid(),
+  bookingId: z.uuid(),
+  userId: z.uuid(),
+  stationId: z.uuid(),
+  kind: z.enum(RENTAL_KINDS),
+  sizeMm: z.int().nullable(),
+  locker: z.int().nullable(),
+  slotStart: time,
+  status: z.enum(RENTAL_STATUSES),
+  free: z.boolean(),
+  price: z.number().nullable(),
+  currency: z.string().nullable(),
+  bagDescription: z.string().nullable(),
+  createdAt: time,
+  expiresAt: time,
+  pickedUpAt: time.nullable(),
+  dueAt: time.nullable(),
+  overdue: z.boolean(),
+  endedAt: time.nullable(),
+  cancelledBy: z.enum(CANCELLATIONS).nullable(),
+  cancelReason: z.string().nullable(),
+});
+
+export const rentalOutput = uncodedRental.extend({ code: z.string() });
+
+export const bookingOutput = z.object({
+  id: z.uuid(),
+  code: z.string(),
+  slotStart: time,
+  expiresAt: time,
+  station: placeOutput,
+  rentals: z.array(rentalOutput),
+});
+
+export const staffRentalOutput = uncodedRental.extend({
+  runner: publicUserSchema,
+});
+
+export const counterRentalOutput = staffRentalOutput.extend({
+  /** The bag that was booked with these shoes, or the shoes with this bag. */
+  companion: staffRentalOutput.nullable(),
+});
+
+export const logOutput = z.object({
+  entries: z.array(
+    z.object({
+      id: z.int(),
+      at: time,
+      action: z.enum(STATION_ACTIONS),
+      by: z.enum(ACTORS),
+      actorId: z.uuid().nullable(),
+      /** Nicknames. */
+      actor: z.string().nullable(),
+      subject: z.string().nullable(),
+      details: logDetailsSchema,
+    }),
+  ),
+  nextCursor: nextCursorSchema,
+});

@@ -1,0 +1,70 @@
+import { tierPaysFor } from '@route-crew/core/rental/charge';
+import {
+  NO_SHOW_DAYS,
+  reachFor,
+  type Reach,
+} from '@route-crew/core/rental/slots';
+import { DAY_MS } from '@route-crew/core/rental/wall-clock';
+import { and, eq, gt, inArray, isNotNull, or } from 'drizzle-orm';
+import { rentals, type Rental } from '../db/schema/rentals.ts';
+import type { User } from '../db/schema/users.ts';
+import type { Db } from '../db/types.ts';
+import { active } from './conditions.ts';
+
+/** What a runner's own record allows them to book. */
+export interface Standing {
+  reach: Reach;
+  held: Rental[];
+}
+
+export async function standingOf(
+  db: Db,
+  user: User,
+  now: Date,
+): Promise<Standing> {
+  const since = new Date(now.getTime() - NO_SHOW_DAYS * DAY_MS);
+  const recent = await db
+    .select()
+    .from(rentals)
+    .where(
+      and(
+        eq(rentals.userId, user.id),
+        or(
+          active,
+          and(gt(rentals.endedAt, since), eq(rentals.status, 'expired')),
+        ),
+      ),
+    );
+  const missed = recent.filter(({ endedAt }) => endedAt);
+  return {
+    reach: reachFor(user.tier, await countNoShows(db, missed)),
+    held: recent.filter(({ endedAt }) => !endedAt),
+  };
+}
+
+/** A booking is one no-show at most, and none if the runner came for any of it. */
+async function countNoShows(db: Db, missed: Rental[]): Promise<number> {
+  const bookingIds = [...new Set(missed.map(({ bookingId }) => bookingId))];
+  if (bookingIds.length === 0) return 0;
+  const attended = await db.$count(
+    rentals,
+    and(inArray(rentals.bookingId, bookingIds), isNotNull(rentals.pickedUpAt)),
+  );
+  return bookingIds.length - attended;
+}
+
+/** Those of these months whose free pair the runner has not used. */
+export async function monthsWithFreePair(
+  db: Db,
+  user: User,
+  months: string[],
+): Promise<string[]> {
+  if (!tierPaysFor(user.tier, 'shoes')) return [];
+  const used = await db
+    .select({ month: rentals.freePairMonth })
+    .from(rentals)
+    .where(
+      and(eq(rentals.userId, user.id), inArray(rentals.freePairMonth, months)),
+    );
+  return months.filter(month => !used.some(row => row.month === month));
+}

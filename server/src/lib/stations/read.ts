@@ -1,0 +1,153 @@
+import { boundsAround } from '@route-crew/core/geo/bounds';
+import { distanceM, scaleAt } from '@route-crew/core/geo/distance';
+import { toLatLng, type Point } from '@route-crew/core/geo/point';
+import {
+  currentOrNextSpan,
+  hoursText,
+  isOpenAt,
+} from '@route-crew/core/rental/hours';
+import { dayAt } from '@route-crew/core/rental/wall-clock';
+import { and, between, count, eq, exists, gt, inArray, sql } from 'drizzle-orm';
+import { rentals } from '../db/schema/rentals.ts';
+import { shoeStock } from '../db/schema/shoe-stock.ts';
+import { stations, type Station } from '../db/schema/stations.ts';
+import type { Db } from '../db/types.ts';
+import { notFound } from '../errors.ts';
+import { pageByTime, type PageQuery } from '../paging.ts';
+import { active } from '../rentals/conditions.ts';
+import { expireDue } from '../rentals/desk.ts';
+
+const activeBag = and(active, eq(rentals.kind, 'luggage'));
+
+function openState(station: Station, nowMs: number) {
+  const span = currentOrNextSpan(station, nowMs);
+  const openNow = span !== null && span.from <= nowMs;
+  return {
+    today: dayAt(nowMs, station.timeZone),
+    openNow,
+    closesAt: openNow && span.to < Infinity ? new Date(span.to) : null,
+    opensAt: span && !openNow ? new Date(span.from) : null,
+  };
+}
+
+/** Adds what is on the shelves, and whether the door is open. */
+export async function describeStations(db: Db, rows: Station[]) {
+  const ids = rows.map(({ id }) => id);
+  const stock = await db
+    .select()
+    .from(shoeStock)
+    .where(inArray(shoeStock.stationId, ids))
+    .orderBy(shoeStock.sizeMm);
+  const bags = await db
+    .select({ stationId: rentals.stationId, held: count() })
+    .from(rentals)
+    .where(and(inArray(rentals.stationId, ids), activeBag))
+    .groupBy(rentals.stationId);
+  const sizesAt = Map.groupBy(stock, ({ stationId }) => stationId);
+  const bagsAt = new Map(bags.map(({ stationId, held }) => [stationId, held]));
+
+  return rows.map(station => {
+    const sizes = sizesAt.get(station.id) ?? [];
+    return {
+      ...station,
+      ...openState(station, Date.now()),
+      hours: hoursText(station.openingHours),
+      sizes,
+      stock: sizes,
+      shoes: sizes,
+      lockersAvailable: station.lockerSlots - (bagsAt.get(station.id) ?? 0),
+    };
+  });
+}
+
+export async function findStation(db: Db, id: string) {
+  const rows = await db.select().from(stations).where(eq(stations.id, id));
+  const [station] = await describeStations(db, rows);
+  return station;
+}
+
+export async function getStation(db: Db, id: string) {
+  await expireDue(db);
+  const station = await findStation(db, id);
+  if (!station) throw notFound('station');
+  return station;
+}
+
+interface Search extends Point {
+  radiusM?: number;
+  openNow?: boolean;
+  sizeMm?: number;
+  locker?: boolean;
+  limit: number;
+}
+
+/** "Open now" is worked out here, from this many of the nearest. */
+const MAX_CANDIDATES = 500;
+
+/** Stations that take part, nearest first. */
+export async function stationsNear(db: Db, search: Search) {
+  await expireDue(db);
+  const { lat, lng, radiusM, openNow, sizeMm, locker, limit } = search;
+  const from = toLatLng(search);
+  const box = radiusM === undefined ? null : boundsAround(from, radiusM);
+  const { mPerLat, mPerLng } = scaleAt(lat);
+  const lngGap = sql`abs(${stations.lng} - ${lng})`;
+  const hasSize = (wantedMm: number) =>
+    exists(
+      db
+        .select()
+        .from(shoeStock)
+        .where(
+          and(
+            eq(shoeStock.stationId, stations.id),
+            eq(shoeStock.sizeMm, wantedMm),
+            gt(shoeStock.available, 0),
+          ),
+        ),
+    );
+  const bagsHeld = db
+    .select({ held: count() })
+    .from(rentals)
+    .where(and(eq(rentals.stationId, stations.id), activeBag));
+
+  const candidates = await db
+    .select()
+    .from(stations)
+    .where(
+      and(
+        sql`${stations.openingHours} <> '[]'`,
+        box ? between(stations.lat, box.south, box.north) : undefined,
+        sizeMm ? hasSize(sizeMm) : undefined,
+        locker ? sql`${stations.lockerSlots} > (${bagsHeld})` : undefined,
+      ),
+    )
+    .orderBy(
+      sql`((${stations.lat} - ${lat}) * ${mPerLat}) ^ 2 + (least(${lngGap}, 360 - ${lngGap}) * ${mPerLng}) ^ 2`,
+    )
+    .limit(openNow ? MAX_CANDIDATES : limit);
+
+  const awayM = (station: Point) => distanceM(from, toLatLng(station));
+  const chosen = candidates
+    .values()
+    .filter(station => awayM(station) <= (radiusM ?? Infinity))
+    .filter(station => !openNow || isOpenAt(station, Date.now()))
+    .take(limit)
+    .toArray();
+  return (await describeStations(db, chosen))
+    .map(station => ({ ...station, distanceM: Math.round(awayM(station)) }))
+    .sort((a, b) => a.distanceM - b.distanceM);
+}
+
+/** Every station, oldest first. */
+export async function pageOfStations(db: Db, query: PageQuery) {
+  await expireDue(db);
+  const page = pageByTime(stations.createdAt, stations.id, query, 'oldest');
+  const rows = await db
+    .select()
+    .from(stations)
+    .where(page.where)
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  const { items, nextCursor } = page.cut(rows, row => [row.createdAt, row.id]);
+  return { stations: await describeStations(db, items), nextCursor };
+}

@@ -1,0 +1,127 @@
+import { WEEKDAYS, type OpeningHours } from '@route-crew/core/rental/hours';
+import type { Prices, StationChanges } from '@route-crew/core/rental/station';
+import { OperatorError, type CommandContext } from './command.ts';
+
+const text = { type: 'string' } as const;
+
+export const stationOptions = {
+  name: text,
+  at: text,
+  'time-zone': text,
+  hours: text,
+  shoes: text,
+  lockers: text,
+  currency: text,
+  'shoe-price': text,
+  'bag-price': text,
+  address: text,
+  phone: text,
+};
+
+/** Clears an optional value. */
+const NONE = 'none';
+const DAY_NAMES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+
+const misread = (given: string, example: string) =>
+  new OperatorError(`Cannot read "${given}". Write it as in: ${example}`);
+
+function readNumber(given: string): number {
+  if (!/^-?\d+(\.\d+)?$/.test(given.trim())) throw misread(given, '12');
+  return Number(given);
+}
+
+function readPlace(given: string) {
+  const [lat, lng, ...rest] = given.split(',').map(readNumber);
+  if (lat === undefined || lng === undefined || rest.length > 0)
+    throw misread(given, '--at=37.5283,126.9326');
+  return { lat, lng };
+}
+
+/** "mon-fri", "fri-mon" or "sat". Null if it is none of these. */
+function readDays(range: string): number[] | null {
+  if (range === 'daily') return WEEKDAYS;
+  const [first = -1, last = first] = range
+    .split('-')
+    .map(name => DAY_NAMES.indexOf(name));
+  if (first < 0 || last < 0) return null;
+  const length = ((last - first + 7) % 7) + 1;
+  return Array.from({ length }, (_, step) => ((first + step) % 7) + 1);
+}
+
+/** Also reads hours as `station show` prints them. */
+export function readHours(given: string): OpeningHours {
+  if (given === NONE) return [];
+  const refusal = misread(given, 'mon-fri 07:00-22:00; sat,sun 09:00-18:00');
+  return given.split(';').flatMap(part => {
+    const [names = '', ...spans] = part
+      .toLowerCase()
+      .replaceAll('–', '-')
+      .replace(/,\s*(?=\d)/g, ' ')
+      .replace(/,\s+/g, ',')
+      .trim()
+      .split(/\s+/);
+    const ranges = names.split(',').map(readDays);
+    if (ranges.includes(null) || spans.length === 0) throw refusal;
+    const days = [...new Set(ranges.flatMap(range => range ?? []))];
+    return spans
+      .filter(span => span !== 'closed')
+      .map(span => {
+        const [, opens, closes] = /^(\d\d:\d\d)-(\d\d:\d\d)$/.exec(span) ?? [];
+        if (!opens || !closes) throw refusal;
+        return { days, opens, closes };
+      });
+  });
+}
+
+const readShoes = (given: string) =>
+  given.split(',').map(item => {
+    const [, sizeMm, pairs] = /^(\d+)=(\d+)$/.exec(item.trim()) ?? [];
+    if (!sizeMm) throw misread(given, '260=2,270=3');
+    return { sizeMm: Number(sizeMm), pairs: Number(pairs) };
+  });
+
+/** What the options ask to change. A price that they leave out stays as in `prices`. */
+export function readStationOptions(
+  options: CommandContext['options'],
+  prices: Prices | null = null,
+): StationChanges {
+  const read = <Value>(
+    name: keyof typeof stationOptions,
+    parse: (given: string) => Value,
+  ) => {
+    const given = options[name];
+    return typeof given === 'string' ? parse(given) : undefined;
+  };
+  const orNone =
+    <Value>(parse: (given: string) => Value) =>
+    (given: string) =>
+      given === NONE ? null : parse(given);
+
+  const changes: StationChanges = {
+    name: read('name', String),
+    ...read('at', readPlace),
+    timeZone: read('time-zone', String),
+    openingHours: read('hours', readHours),
+    shoes: read('shoes', readShoes),
+    lockerSlots: read('lockers', readNumber),
+    address: read('address', orNone(String)),
+    phone: read('phone', orNone(String)),
+  };
+  if (['currency', 'shoe-price', 'bag-price'].every(name => !options[name]))
+    return changes;
+
+  const currency =
+    read('currency', code => code.toUpperCase()) ?? prices?.currency;
+  if (!currency)
+    throw new OperatorError('A price needs --currency, as in KRW.');
+  const price = (
+    name: 'shoe-price' | 'bag-price',
+    old: number | null = null,
+  ) => {
+    const given = read(name, orNone(readNumber));
+    return given === undefined ? old : given;
+  };
+  const shoes = price('shoe-price', prices?.shoes);
+  const luggage = price('bag-price', prices?.luggage);
+  return { ...changes, prices: { currency, shoes, luggage } };
+}
