@@ -45,7 +45,7 @@ const bareStatements = new ResultHandler({
   negative: { schema: errorSchema, statusCode: 404 },
   handler: ({ error, output, response }) => {
     if (error) sendError(response, error);
-    else response.json(output.statements);
+    else response.json(statementsSchema.parse(output.statements));
   },
 });
 
