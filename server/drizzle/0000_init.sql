@@ -180,6 +180,7 @@ CREATE TABLE "runs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"course_id" uuid,
+	"course_key" text,
 	"flash_run_id" uuid,
 	"source" text NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { boundedList } from '../bounded-list.ts';
+import { userText } from '../text/user-text.ts';
 import type { RunTotals } from './measure-track.ts';
 import { MAX_TRACK_POINTS, recordedFixSchema } from './track.ts';
 
@@ -21,6 +22,8 @@ export const runInputSchema = z.object({
   endedAt: z.iso.datetime({ offset: true }),
   source: z.enum(RUN_SOURCES),
   courseId: z.uuid().nullish(),
+  /** The key of the secret link through which the runner came to the course. */
+  courseKey: userText(0, 100).nullish(),
   flashRunId: z.uuid().nullish(),
   track: boundedList(recordedFixSchema, MAX_TRACK_POINTS),
 });

@@ -5,9 +5,9 @@ import { latSchema, lngSchema, type Point } from '../geo/point.ts';
 export const MIN_RUN_M = 200;
 export const MAX_RUN_MS = 24 * 3600_000;
 export const WORST_ACCURACY_M = 30;
-/** The recorder keeps about one fix a second, however many the phone sends. */
-export const MIN_FIX_INTERVAL_MS = 800;
-export const MAX_TRACK_POINTS = MAX_RUN_MS / MIN_FIX_INTERVAL_MS + 1;
+/** The recorder keeps about one fix a second, however many the phone sends, so 24 hours fit in a track. */
+export const MIN_FIX_INTERVAL_MS = 875;
+export const MAX_TRACK_POINTS = 100_000;
 
 /** The last moment that a `Date` can hold. */
 export const LATEST_T = 8.64e15;

@@ -12,6 +12,8 @@ import {
 } from '@route-crew/core/run/testing/runs';
 import { MAX_TRACK_POINTS } from '@route-crew/core/run/track';
 import { describe, expect, test } from 'vitest';
+import { openSecretLink } from '../lib/courses/links.ts';
+import { addCourse } from '../lib/courses/testing/courses.ts';
 import { setClock, useTestServer } from '../testing/index.ts';
 
 const HOUR_MS = 3600_000;
@@ -146,6 +148,59 @@ describe('saving a run', () => {
   }, 60_000);
 });
 
+describe("a run's course", () => {
+  const runOf = async (user, course, courseKey?) =>
+    (
+      await user.post('/runs', {
+        ...runBody(straight(1000), { intervalS: 30 }),
+        courseId: course.id,
+        courseKey,
+      })
+    ).body;
+  const none = { courseId: null, courseTitle: null, xpEarned: 10 };
+
+  test.each([
+    ['deleted', (author, path) => author.delete(path)],
+    [
+      'made private',
+      (author, path) => author.patch(path, { visibility: 'private' }),
+    ],
+  ])('is named until it is %s, and the run stays', async (_name, withdraw) => {
+    const [ann, bo] = [await server.signUp(), await server.signUp()];
+    const course = await addCourse(ann);
+    const run = await runOf(bo, course);
+    expect(run).toMatchObject({
+      courseId: course.id,
+      courseTitle: course.title,
+    });
+    await withdraw(ann, `/courses/${course.id}`);
+    expect((await bo.get(`/runs/${run.id}`)).body).toMatchObject(none);
+    expect((await bo.get('/me/runs')).body.runs).toMatchObject([none]);
+  });
+
+  test('if private, is kept for its author and for whoever has its secret link', async () => {
+    const [ann, bo, cy] = [
+      await server.signUp(),
+      await server.signUp(),
+      await server.signUp(),
+    ];
+    const course = await addCourse(ann, { visibility: 'private' });
+    const key = await openSecretLink(server.db, ann.id, course.id);
+    expect(await runOf(ann, course)).toMatchObject({
+      courseId: course.id,
+      courseKey: null,
+    });
+    expect(await runOf(bo, course, key)).toMatchObject({
+      courseId: course.id,
+      courseKey: key,
+    });
+    expect(await runOf(cy, course, 'a guess')).toMatchObject({
+      ...none,
+      courseKey: null,
+    });
+  });
+});
+
 describe('refusing a run', () => {
   const good = runBody(straight(1000));
   test.each([
@@ -189,7 +244,7 @@ describe('refusing a run', () => {
     [
       'with too many points',
       { ...good, track: Array(MAX_TRACK_POINTS + 1).fill(0) },
-      'invalid',
+      'too_many_items',
     ],
   ])('%s', async (_name, sent, code) => {
     setClock(START + 30 * HOUR_MS);

@@ -29,6 +29,7 @@ const summary = z.object({
   id: z.uuid(),
   userId: z.uuid(),
   courseId: z.uuid().nullable(),
+  courseKey: z.string().nullable(),
   courseTitle: z.string().nullable(),
   flashRunId: z.uuid().nullable(),
   source: z.enum(RUN_SOURCES),

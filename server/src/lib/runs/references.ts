@@ -1,25 +1,34 @@
-import { and, eq, or } from 'drizzle-orm';
+import type { RunInput } from '@route-crew/core/run/run';
+import { and, eq } from 'drizzle-orm';
+import { readableBy } from '../courses/access.ts';
 import { courses } from '../db/schema/courses.ts';
 import { flashRuns } from '../db/schema/flash-runs.ts';
 import type { Tx } from '../db/types.ts';
 
-export const courseVisibleTo = (userId: string) =>
-  or(eq(courses.visibility, 'public'), eq(courses.authorId, userId));
-
 // A run is never refused for its references. Each is locked, so that it cannot go before the run is in.
 
-export async function courseIdOrNull(
+export async function courseReference(
   tx: Tx,
   userId: string,
-  id?: string | null,
+  { courseId, courseKey }: RunInput,
 ) {
-  if (!id) return null;
+  const none = { courseId: null, courseKey: null };
+  if (!courseId) return none;
   const [course] = await tx
-    .select({ id: courses.id })
+    .select({ secretKey: courses.secretKey })
     .from(courses)
-    .where(and(eq(courses.id, id), courseVisibleTo(userId)))
-    .for('key share');
-  return course?.id ?? null;
+    .where(
+      and(
+        eq(courses.id, courseId),
+        readableBy({ userId, key: courseKey ?? undefined }),
+      ),
+    )
+    .for('key share', { of: courses });
+  if (!course) return none;
+  return {
+    courseId,
+    courseKey: course.secretKey === courseKey ? courseKey : null,
+  };
 }
 
 export async function flashRunIdOrNull(

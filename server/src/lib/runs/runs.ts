@@ -1,5 +1,6 @@
 import { paceOf } from '@route-crew/core/run/track';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or } from 'drizzle-orm';
+import { readableBy } from '../courses/access.ts';
 import { courses } from '../db/schema/courses.ts';
 import { runDetails, runs } from '../db/schema/runs.ts';
 import type { Db } from '../db/types.ts';
@@ -8,7 +9,6 @@ import { pageByTime, type PageQuery } from '../paging.ts';
 import { lockUser } from '../users/users.ts';
 import { reverseXp } from '../xp/ledger.ts';
 import { unpackTrack } from './packed-track.ts';
-import { courseVisibleTo } from './references.ts';
 
 /** The course comes through the join, so one that has since gone private reads as null. */
 const summaryColumns = {
@@ -18,7 +18,13 @@ const summaryColumns = {
 };
 
 const visibleCourse = (userId: string) =>
-  and(eq(courses.id, runs.courseId), courseVisibleTo(userId));
+  and(
+    eq(courses.id, runs.courseId),
+    or(
+      readableBy({ userId }),
+      and(eq(courses.secretKey, runs.courseKey), isNull(courses.hiddenAt)),
+    ),
+  );
 
 export const withPace = <Run extends { distanceM: number; durationS: number }>(
   run: Run,

@@ -16,7 +16,7 @@ import { invalid } from '../errors.ts';
 import { lockUser } from '../users/users.ts';
 import { grantXp } from '../xp/ledger.ts';
 import { packTrack } from './packed-track.ts';
-import { courseIdOrNull, flashRunIdOrNull } from './references.ts';
+import { courseReference, flashRunIdOrNull } from './references.ts';
 import { findRun } from './runs.ts';
 import { sharedLinesOf } from './shared-run.ts';
 import { LONGEST_WAIT_MS, timesOf } from './times.ts';
@@ -57,7 +57,7 @@ async function insertRun(tx: Tx, id: string, userId: string, input: RunInput) {
   await tx.insert(runs).values({
     id,
     userId,
-    courseId: await courseIdOrNull(tx, userId, input.courseId),
+    ...(await courseReference(tx, userId, input)),
     flashRunId: await flashRunIdOrNull(tx, userId, input.flashRunId),
     source: input.source,
     ...times,

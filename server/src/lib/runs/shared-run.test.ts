@@ -9,6 +9,7 @@ import {
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { useTestServer } from '../../testing/index.ts';
+import { addCourse } from '../courses/testing/courses.ts';
 import { hiddenCircles } from '../db/schema/runs.ts';
 import { findSharedRuns, ownsRun } from './shared-run.ts';
 
@@ -78,4 +79,23 @@ test("only a run's owner may share it", async () => {
     await ownsRun(server.db, ann.id, id),
     await ownsRun(server.db, bo.id, id),
   ]).toEqual([true, false]);
+});
+
+test('names a public course and not a private one', async () => {
+  const ann = await server.signUp();
+  const shown = [];
+  for (const visibility of ['public', 'private']) {
+    const { id: courseId } = await addCourse(ann, { visibility });
+    const { body } = await ann.post('/runs', {
+      ...runBody(straight(500)),
+      courseId,
+    });
+    shown.push(
+      (await findSharedRuns(server.db, [body.id])).get(body.id).course,
+    );
+  }
+  expect(shown).toEqual([
+    { id: expect.any(String), title: 'Harbour run' },
+    null,
+  ]);
 });

@@ -10,6 +10,7 @@ import {
 import type { TrackPoint } from '@route-crew/core/run/track';
 import { and, between, eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
+import { readableBy } from '../courses/access.ts';
 import { courses } from '../db/schema/courses.ts';
 import { hiddenCircles, runDetails, runs } from '../db/schema/runs.ts';
 import type { Db, Tx } from '../db/types.ts';
@@ -46,10 +47,7 @@ export async function findSharedRuns(
     })
     .from(runs)
     .innerJoin(runDetails, eq(runDetails.runId, runs.id))
-    .leftJoin(
-      courses,
-      and(eq(courses.id, runs.courseId), eq(courses.visibility, 'public')),
-    )
+    .leftJoin(courses, and(eq(courses.id, runs.courseId), readableBy({})))
     .where(inArray(runs.id, ids));
   return new Map(rows.map(row => [row.id, withPace(row)]));
 }

@@ -29,6 +29,8 @@ export const runs = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     courseId: uuid().references(() => courses.id, { onDelete: 'set null' }),
+    /** The secret link that let the user see the course, if one did. */
+    courseKey: text(),
     flashRunId: uuid().references(() => flashRuns.id, { onDelete: 'set null' }),
     source: text({ enum: RUN_SOURCES }).notNull(),
     startedAt: instant().notNull(),
