@@ -180,6 +180,53 @@ describe('turns', () => {
   });
 });
 
+describe('after a gap in the signal', () => {
+  function turnsCalled(corners, from, to, firstErrorM = 0) {
+    const course = courseOf(corners);
+    const fixes = runAlong(course.polyline).filter(
+      ({ trueM }) => trueM < from || trueM > to,
+    );
+    const first = fixes.findIndex(({ trueM }) => trueM > to);
+    const { cues } = replay(
+      fixes.with(first, displaced(fixes[first], firstErrorM)),
+      { course },
+    );
+    return cues.flatMap(
+      cue =>
+        cue.turns?.map(turn => turn.index) ??
+        (cue.kind === 'finish' ? 'finish' : []),
+    );
+  }
+
+  test('most of a lap, run unseen, still counts', () => {
+    expect(turnsCalled(SHAPES.laps, 200, 1700)).toEqual([
+      4,
+      5,
+      6,
+      7,
+      8,
+      9,
+      10,
+      11,
+      'finish',
+    ]);
+  });
+
+  test('a turnaround, run unseen, is behind the runner', () => {
+    expect(turnsCalled(THERE_AND_BACK, 500, 1330)).toEqual([0, 2, 'finish']);
+  });
+
+  test.each([-90, 70, 110])(
+    'a first fix that is %i m out costs no lap and no cue',
+    errorM => {
+      expect(turnsCalled(SHAPES.laps, 50, 170, errorM)).toEqual([
+        ...Array(12).keys(),
+        'finish',
+      ]);
+    },
+  );
+});
+
 describe('starting', () => {
   test('from afar gives the way to the course each minute, and no alarm', () => {
     expect(follow(STREETS, [[0, -350], ...STREETS]).heard).toEqual([

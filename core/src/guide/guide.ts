@@ -11,22 +11,19 @@ import {
   type Side,
   type WayToCourse,
 } from './cue.ts';
-import { Heading } from './heading.ts';
+import { FinishLine, type Doing } from './finish-line.ts';
+import { Footsteps } from './footsteps.ts';
 import { Matcher, type Match } from './matcher.ts';
 import { TurnCaller, type NextTurn } from './turn-caller.ts';
 
-export const OFF_COURSE_M = 40;
-export const OFF_COURSE_S = 10;
+const OFF_COURSE_M = 40;
+const OFF_COURSE_S = 10;
 /** Nearer than the alarm's distance, so that running along its edge does not ring it on and off. */
 const ON_COURSE_M = 30;
 const SEARCH_M = 50;
 const REPEAT_MS = 60_000;
-/** One fix speaks for no longer than this: a gap in the signal is not time off course. */
-const LONGEST_STEP_S = 5;
-const FINISH_M = 15;
-/** A runner who stops this near the finish has reached it, and so has one who ends the run. */
-const STOPPED_FINISH_M = 25;
-const ENDED_FINISH_M = 45;
+/** How far along the course to look for the way that it carries on. */
+const ONWARD_M = 20;
 /** Course to run before the direction is certain, and before leaving it is more than crossing it. */
 const COMMITTED_M = 50;
 
@@ -52,6 +49,7 @@ export interface Guidance {
 interface Motion {
   moving: boolean;
   jitterM: number;
+  cruiseMPerS: number;
 }
 
 /** Follows a runner along a course and decides what to tell them. */
@@ -60,9 +58,8 @@ export class Guide {
   private readonly index: CourseIndex;
   private readonly matcher: Matcher;
   private readonly turns: TurnCaller;
-  private readonly heading = new Heading();
-  private readonly isLoop: boolean;
-  private last: TrackPoint | null = null;
+  private readonly finishLine: FinishLine;
+  private readonly footsteps = new Footsteps();
   private match: Match | null = null;
   private way: WayToCourse | null = null;
   private wayToldAt: number | null = null;
@@ -76,47 +73,35 @@ export class Guide {
     this.index = new CourseIndex(polyline);
     this.matcher = new Matcher(this.index.line.lengthM);
     this.turns = new TurnCaller(turns, this.index);
-    this.isLoop = distanceM(polyline[0]!, polyline.at(-1)!) <= 2 * OFF_COURSE_M;
+    this.finishLine = new FinishLine(this.index.line);
   }
 
   add(point: TrackPoint, motion: Motion): Cue[] {
     if (this.state === 'finished') return [];
     const { t } = point;
-    const position: LatLng = [point.lat, point.lng];
-    const last = point.resumed ? null : this.last;
-    const stepS = last ? Math.min(LONGEST_STEP_S, (t - last.t) / 1000) : 0;
-    const stepM = last ? distanceM([last.lat, last.lng], position) : 0;
-    this.last = point;
-    if (!last) {
-      this.heading.forget();
-      this.contraryS = null;
-    }
-    this.heading.add(position);
+    const step = this.footsteps.add(point);
+    const { position } = step;
+    if (point.resumed) this.contraryS = null;
 
     const passes = this.index.passesNear(position, SEARCH_M);
     const nearest = nearestOf(passes) ?? this.index.nearest(position);
     if (this.state === 'approaching') this.matcher.restart();
+    this.matcher.allowFor(step.unseenS * motion.cruiseMPerS);
     if (passes.length > 0) this.match = this.matcher.match(position, passes);
 
-    const cues =
-      this.state === 'on_course'
-        ? this.watchForLeaving(nearest.offM, stepS, motion)
-        : this.watchForArriving(nearest.offM, stepS, t);
+    const cues: Cue[] = [];
+    if (this.state === 'on_course')
+      this.watchForLeaving(nearest.offM, step.seconds, motion);
+    else cues.push(...this.watchForArriving(nearest.offM, step.seconds, t));
     if (this.state !== 'on_course')
       return this.pointToCourse(position, nearest, t);
-    this.way = null;
-    if (nearest.offM > OFF_COURSE_M) return cues;
-    return [
-      ...cues,
-      ...this.follow(Math.min(stepM / 2, 1.5 * stepS + 1), motion, t),
-    ];
+    if (nearest.offM > OFF_COURSE_M || step.doubtful) return cues;
+    return [...cues, ...this.follow(step.leadM, motion, t)];
   }
 
   /** The finish, if the run ends just short of it. */
   end(t: number): Cue[] {
-    return this.state === 'on_course'
-      ? this.finishWithin(ENDED_FINISH_M, t)
-      : [];
+    return this.state === 'on_course' ? this.finish('ending', t) : [];
   }
 
   isStale(cue: Cue): boolean {
@@ -131,7 +116,7 @@ export class Guide {
   }
 
   guidance(): Guidance | null {
-    if (!this.last) return null;
+    if (!this.footsteps.last) return null;
     const { state } = this;
     const { lengthM } = this.index.line;
     const match = state === 'approaching' ? null : this.match;
@@ -148,18 +133,12 @@ export class Guide {
     };
   }
 
-  private watchForLeaving(
-    offM: number,
-    stepS: number,
-    { jitterM }: Motion,
-  ): Cue[] {
+  private watchForLeaving(offM: number, stepS: number, { jitterM }: Motion) {
     // Once the clock runs, a fix that shakes back over the line does not reset it.
     const slackM = this.contraryS === null ? 0 : Math.min(8, 5 * jitterM);
-    const beyond = offM > OFF_COURSE_M - slackM;
-    if (this.heldForS(beyond, stepS) < OFF_COURSE_S || offM <= OFF_COURSE_M)
-      return [];
-    this.enter(this.crossing ? 'approaching' : 'off_course');
-    return [];
+    const offForS = this.heldForS(offM > OFF_COURSE_M - slackM, stepS);
+    if (offForS >= OFF_COURSE_S && offM > OFF_COURSE_M)
+      this.enter(this.crossing ? 'approaching' : 'off_course');
   }
 
   private watchForArriving(offM: number, stepS: number, t: number): Cue[] {
@@ -197,7 +176,7 @@ export class Guide {
       distanceM: Math.round(distanceM(position, target)),
       bearingDeg: Math.round(bearing),
       compass: compassOf(bearing),
-      side: sideOf(bearing, this.heading.degrees),
+      side: sideOf(bearing, this.footsteps.headingDeg),
     });
     const due = t - (this.wayToldAt ?? -Infinity) >= REPEAT_MS;
     if (!due || nearest.offM <= OFF_COURSE_M) return [];
@@ -216,21 +195,18 @@ export class Guide {
     const { line } = this.index;
     const { reversed, progressM } = this.match!;
     const at = (m: number) => pointAt(line, reversed ? line.lengthM - m : m);
-    if (line.lengthM - progressM < STOPPED_FINISH_M) return null;
+    if (line.lengthM - progressM < ONWARD_M) return null;
     return sideOf(
-      bearingDeg(at(progressM), at(progressM + 20)),
-      this.heading.degrees,
+      bearingDeg(at(progressM), at(progressM + ONWARD_M)),
+      this.footsteps.headingDeg,
     );
   }
 
   private follow(leadM: number, { moving }: Motion, t: number): Cue[] {
     const match = this.match!;
-    const finish = this.finishWithin(moving ? FINISH_M : STOPPED_FINISH_M, t);
+    const finish = this.finish(moving ? 'running' : 'standing', t);
     if (finish.length > 0) return finish;
-    if (
-      this.index.line.lengthM - match.progressM <= FINISH_M &&
-      !this.hasRunEnough(match)
-    ) {
+    if (this.finishLine.isReached(match, 'running')) {
       // The runner only followed the course to where they mean to start it.
       this.matcher.restart();
       return [];
@@ -253,23 +229,16 @@ export class Guide {
       : cues;
   }
 
-  private finishWithin(withinM: number, t: number): Cue[] {
+  private finish(doing: Doing, t: number): Cue[] {
     const match = this.match!;
-    const remainingM = this.index.line.lengthM - match.progressM;
     if (
-      remainingM > withinM ||
       match.offM > OFF_COURSE_M ||
-      !this.hasRunEnough(match)
+      !this.finishLine.isReached(match, doing) ||
+      !this.finishLine.isEarned(match)
     )
       return [];
     this.enter('finished');
     return [{ kind: 'finish', t }];
-  }
-
-  /** Where the finish is also a start, reaching it takes a real part of the course. */
-  private hasRunEnough({ reversed, coveredM }: Match): boolean {
-    const mostM = this.isLoop || reversed ? 400 : COMMITTED_M;
-    return coveredM >= Math.min(mostM, this.index.line.lengthM / 5);
   }
 }
 

@@ -3,9 +3,9 @@ import type { LatLng } from '../geo/point.ts';
 import type { Pass } from './course-index.ts';
 
 // Costs are in metres of movement that a reading of the run leaves unexplained.
-const SKIP_COST = 90;
-const FALL_BACK_COST = 110;
-const TURN_BACK_COST = 120;
+const LEAP_COST = 85;
+const TURN_BACK_COST = 130;
+const UNSEEN_COST = 20;
 const JOIN_PART_WAY_COST = 40;
 const REVERSE_COST = 15;
 /** For each metre run, against every reading but the best, so that like laps do not swap. */
@@ -37,6 +37,7 @@ export interface Match {
 export class Matcher {
   private readings: Match[] = [];
   private keptAt: LatLng | null = null;
+  private unseenM = 0;
   private readonly lengthM: number;
 
   constructor(lengthM: number) {
@@ -47,6 +48,12 @@ export class Matcher {
   restart(): void {
     this.readings = [];
     this.keptAt = null;
+    this.unseenM = 0;
+  }
+
+  /** After a gap, the runner may be about this much further on, round corners or not. */
+  allowFor(unseenM: number): void {
+    this.unseenM += unseenM;
   }
 
   /** The best reading, given one pass or more near the runner. */
@@ -68,6 +75,7 @@ export class Matcher {
         .sort((a, b) => a.cost - b.cost)
         .slice(0, MOST_READINGS);
       this.keptAt = position;
+      this.unseenM = 0;
     }
     return best;
   }
@@ -84,11 +92,10 @@ export class Matcher {
       const turned = from.reversed !== reversed;
       const gainM =
         progressM - (turned ? this.lengthM - from.progressM : from.progressM);
-      const unexplainedM = Math.abs(gainM - movedM);
-      // Of two places to skip to, the nearer is likelier.
-      const leapCost =
-        (gainM > 0 ? SKIP_COST : FALL_BACK_COST) +
-        4 * Math.log1p(unexplainedM / 100);
+      const unexplainedM = this.unexplainedM(gainM, movedM);
+      // Of two places to leap to, the nearer is likelier, and ahead likelier than behind.
+      const leapM = gainM > 0 ? gainM : -2 * gainM;
+      const leapCost = LEAP_COST + 6 * Math.log1p(leapM / 100);
       const total =
         from.cost +
         Math.min(unexplainedM, leapCost) +
@@ -102,6 +109,13 @@ export class Matcher {
     const strayCost = Math.max(0, offM - FREE_OFFSET_M) / 25 + offM / 300;
     cost += strayCost * Math.min(movedM, 3 * STEP_M);
     return { reversed, progressM, offM, coveredM, cost };
+  }
+
+  private unexplainedM(gainM: number, movedM: number): number {
+    const seenM = Math.abs(gainM - movedM);
+    if (this.unseenM === 0 || gainM < movedM) return seenM;
+    const shareOff = Math.abs(gainM - this.unseenM) / this.unseenM;
+    return Math.min(seenM, UNSEEN_COST + 100 * shareOff);
   }
 
   /** Most runners start at the start, and most of the rest want as much of the course as is left. */

@@ -1,4 +1,6 @@
 import type { Turn } from '../course/turn.ts';
+import { distanceM } from '../geo/distance.ts';
+import { pointAt } from '../geo/line.ts';
 import type { CourseIndex } from './course-index.ts';
 import { CUE_AHEAD_M, callTurn, type CalledTurn, type Cue } from './cue.ts';
 import type { Match } from './matcher.ts';
@@ -91,6 +93,7 @@ function placeOnLine(
   index: CourseIndex,
 ): number {
   let atM = distFromStartM;
+  if (distanceM(pointAt(index.line, atM), [lat, lng]) < 2) return atM;
   let leastErrorM = 20 + distFromStartM / 100;
   for (const { alongM } of index.passesNear([lat, lng], 10)) {
     const errorM = Math.abs(alongM - distFromStartM);

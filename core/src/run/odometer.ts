@@ -31,13 +31,14 @@ export interface Reading {
 export class Odometer {
   /** Totals that will not change again. They trail the newest point by a few seconds. */
   settled: Reading = { t: 0, distanceM: 0, movingS: 0 };
+  /** The speed of the last half minute or so of moving. */
+  cruiseMPerS = 2;
   private inMotion = true;
   private readonly strides = new StrideMeter(stride => this.weigh(stride));
   private doubted: Stride[] = [];
   private doubtM = 0;
   private stoodAt: Sample = { x: 0, y: 0, t: 0 };
   private summedM = 0;
-  private cruiseMPerS = 2;
   private readonly onSettled: (
     reading: Reading,
     startsStretch: boolean,
