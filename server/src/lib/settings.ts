@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { projectFile } from './project-files.ts';
 
 export const USUAL_ADDRESS_RATE_LIMIT = 6000;
 
@@ -21,7 +22,7 @@ const environmentSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   PATHS_FILE: path.optional(),
   ELEVATION_DIR: path.optional(),
-  WEB_DIR: path.default(resolve(import.meta.dirname, '../../../app/dist')),
+  WEB_DIR: path.default(projectFile('app/dist')),
   ADMIN_TOKEN: z.string().regex(/^\S+$/, 'Expected no spaces').optional(),
   ADDRESS_RATE_LIMIT: z.coerce
     .number()

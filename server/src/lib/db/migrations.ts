@@ -1,6 +1,3 @@
-import { resolve } from 'node:path';
+import { projectFile } from '../project-files.ts';
 
-export const migrationsFolder = resolve(
-  import.meta.dirname,
-  '../../../drizzle',
-);
+export const migrationsFolder = projectFile('server/drizzle');

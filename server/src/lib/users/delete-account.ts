@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { prepareAppleRevocation } from '../auth/apple.ts';
 import { takeCoursesOffMap } from '../courses/listing.ts';
 import { users } from '../db/schema/users.ts';
+import { releaseRentals } from '../rentals/cancel.ts';
 import type { Services } from '../services.ts';
 import { lockUser } from './users.ts';
 
@@ -13,6 +14,7 @@ export async function deleteAccount(
   const revokeApple = await prepareAppleRevocation(services, userId);
   await services.db.transaction(async tx => {
     await lockUser(tx, userId);
+    await releaseRentals(tx, userId);
     await takeCoursesOffMap(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
   });
