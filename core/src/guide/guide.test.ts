@@ -216,7 +216,7 @@ describe('after a gap in the signal', () => {
     expect(turnsCalled(THERE_AND_BACK, 500, 1330)).toEqual([0, 2, 'finish']);
   });
 
-  test.each([-90, 70, 110])(
+  test.each([-200, -90, 70, 110])(
     'a first fix that is %i m out costs no lap and no cue',
     errorM => {
       expect(turnsCalled(SHAPES.laps, 50, 170, errorM)).toEqual([
@@ -410,6 +410,15 @@ describe('off course', () => {
       cues.flatMap(cue => cue.turns?.map(turn => turn.index) ?? []),
     ).toEqual([2, 3, 4, 5, 6, 7, 8, 9, 10, 11]);
     expect(cues.at(-1).kind).toBe('finish');
+  });
+
+  test("straying towards a lap's far side and coming back costs no lap", () => {
+    const lap = path(300, 0, 300, 130, -300, 130, -300, 0, 0, 0);
+    const route = [...path(0, 0, 20, 0, 20, 90, 20, 0), ...lap, ...lap];
+    const { cues } = follow([[0, 0], ...lap, ...lap], route);
+    expect(
+      cues.flatMap(cue => cue.turns?.map(turn => turn.index) ?? []),
+    ).toEqual([...Array(8).keys()]);
   });
 
   test('rejoining further back calls those turns again', () => {

@@ -82,11 +82,12 @@ export class Guide {
     const step = this.footsteps.add(point);
     const { position } = step;
     if (point.resumed) this.contraryS = null;
+    this.matcher.allowFor(step.unseenS * motion.cruiseMPerS);
+    if (step.doubtful) return [];
 
     const passes = this.index.passesNear(position, SEARCH_M);
     const nearest = nearestOf(passes) ?? this.index.nearest(position);
     if (this.state === 'approaching') this.matcher.restart();
-    this.matcher.allowFor(step.unseenS * motion.cruiseMPerS);
     if (passes.length > 0) this.match = this.matcher.match(position, passes);
 
     const cues: Cue[] = [];
@@ -95,7 +96,7 @@ export class Guide {
     else cues.push(...this.watchForArriving(nearest.offM, step.seconds, t));
     if (this.state !== 'on_course')
       return this.pointToCourse(position, nearest, t);
-    if (nearest.offM > OFF_COURSE_M || step.doubtful) return cues;
+    if (nearest.offM > OFF_COURSE_M) return cues;
     return [...cues, ...this.follow(step.leadM, motion, t)];
   }
 

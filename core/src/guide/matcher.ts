@@ -10,6 +10,8 @@ const JOIN_PART_WAY_COST = 40;
 const REVERSE_COST = 15;
 /** For each metre run, against every reading but the best, so that like laps do not swap. */
 const RIVAL_COST = 0.15;
+/** For each metre run away from a reading's place. */
+const WAITING_COST = 0.3;
 /** Up to this far from the line is the width of a road and a receiver's drift. */
 const FREE_OFFSET_M = 15;
 
@@ -68,16 +70,33 @@ export class Matcher {
     const best = readings.reduce((a, b) => (b.cost < a.cost ? b : a));
 
     if (movedM >= STEP_M) {
-      const floor = best.cost;
-      for (const reading of readings)
-        reading.cost += (reading === best ? 0 : RIVAL_COST * STEP_M) - floor;
-      this.readings = readings
-        .sort((a, b) => a.cost - b.cost)
-        .slice(0, MOST_READINGS);
+      this.keep([...readings, ...this.leftBehind(readings, movedM)], best);
       this.keptAt = position;
       this.unseenM = 0;
     }
     return best;
+  }
+
+  private keep(readings: Match[], best: Match): void {
+    const floor = best.cost;
+    for (const reading of readings)
+      reading.cost += (reading === best ? 0 : RIVAL_COST * STEP_M) - floor;
+    this.readings = readings
+      .sort((a, b) => a.cost - b.cost)
+      .slice(0, MOST_READINGS);
+  }
+
+  /** A stray runner may only be brushing another part of the course, so the place that they left waits a while. */
+  private leftBehind(readings: readonly Match[], movedM: number): Match[] {
+    const carriesOn = (old: Match) =>
+      readings.some(
+        ({ reversed, progressM }) =>
+          reversed === old.reversed &&
+          Math.abs(progressM - old.progressM) < LEAP_COST,
+      );
+    return this.readings
+      .filter(old => !carriesOn(old))
+      .map(old => ({ ...old, cost: old.cost + WAITING_COST * movedM }));
   }
 
   private extend(
