@@ -24,7 +24,7 @@ export function IconButton({
   disabled,
   style,
 }: Props) {
-  const { colors, touch } = useTheme();
+  const { colors, touch, isDark } = useTheme();
   return (
     <Pressable
       role="button"
@@ -42,6 +42,8 @@ export function IconButton({
         raised && {
           backgroundColor: colors.surface,
           borderRadius: touch / 2,
+          borderWidth: isDark ? 1 : 0,
+          borderColor: colors.muted,
           boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
         },
         style,
