@@ -14,15 +14,20 @@ export const plainBoxes = (box: Bounds): Bounds[] =>
 export const widthDeg = ({ west, east }: Bounds) =>
   east - west + (west <= east ? 0 : 360);
 
+/** What two plain boxes share, if anything. */
+export function overlap(a: Bounds, b: Bounds): Bounds | null {
+  const [west, east] = [Math.max(a.west, b.west), Math.min(a.east, b.east)];
+  const [south, north] = [Math.max(a.south, b.south), Math.min(a.north, b.north)];
+  return west <= east && south <= north ? { west, south, east, north } : null;
+}
+
+/** As PostgreSQL reads a `box`. */
+export const boxText = ({ west, south, east, north }: Bounds) => `(${west},${south}),(${east},${north})`;
+
 /** A condition on a `point(lng, lat)`, which a GiST index answers. */
 export const within = (point: SQL, ...boxes: Bounds[]): SQL =>
   sql`(${sql.join(
-    boxes
-      .flatMap(plainBoxes)
-      .map(
-        ({ west, south, east, north }) =>
-          sql`${point} <@ ${`(${west},${south}),(${east},${north})`}::box`,
-      ),
+    boxes.flatMap(plainBoxes).map(box => sql`${point} <@ ${boxText(box)}::box`),
     sql` or `,
   )})`;
 

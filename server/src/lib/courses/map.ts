@@ -1,8 +1,8 @@
 import type { Bounds } from '@route-crew/core/geo/bounds';
-import { and, count, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, inArray, sql } from 'drizzle-orm';
 import { courses } from '../db/schema/courses.ts';
 import type { Db } from '../db/types.ts';
-import { widthDeg, within } from './boxes.ts';
+import { boxText, overlap, plainBoxes, widthDeg } from './boxes.ts';
 import { cellDeg, readCells, STORED_LEVELS, type Cell } from './cells.ts';
 import { passing, startPoint, type CourseFilter } from './filters.ts';
 import { selectSummaries } from './summaries.ts';
@@ -61,10 +61,10 @@ export async function coursesOnMap(db: Db, view: MapView) {
   };
 }
 
-async function groupsIn(db: Db, view: MapView, level: number, most: number) {
+async function groupsIn(db: Db, view: MapView, level: number, most: number): Promise<Group[]> {
   const storedLevel = STORED_LEVELS.find(stored => stored >= level);
   if (storedLevel === undefined)
-    return groupCourses(db, passing(view), level, most);
+    return groupCourses(db, level, most).where(passing(view));
 
   const cells = await readCells(db, storedLevel, view);
   const squareOf = ({ x, y }: Cell) => ({
@@ -77,21 +77,25 @@ async function groupsIn(db: Db, view: MapView, level: number, most: number) {
     .map(cell => ({ ...cell, ...squareOf(cell), ids: null }));
   if (opened.size === 0) return mergeSquares(stored);
 
-  // A box includes its far edges and a cell does not, hence the second test.
-  const inOpened = and(
-    passing({ ...view, bbox: undefined }),
-    within(startPoint, ...[...opened].map(cell => cell.bounds)),
-    inArray(
-      sql`${indexOf(courses.startLng, storedLevel)} || ',' || ${indexOf(courses.startLat, storedLevel)}`,
-      [...opened].map(placeOf),
-    ),
-    // Added to nothing, the start no longer matches the index, which the cells use better.
-    within(sql`(${startPoint} + point(0, 0))`, view.bbox),
+  const { pieces, on } = joinCells(opened, storedLevel, view.bbox);
+  const counted = await groupCourses(db, level, most).innerJoin(pieces, on).where(passing({ ...view, bbox: undefined }));
+  return mergeSquares([...stored, ...counted]);
+}
+
+/** One search of the index for each cell's share of the view. */
+function joinCells(cells: Set<Cell>, level: number, view: Bounds) {
+  const pieces = [...cells].flatMap(({ x, y, bounds }) =>
+    plainBoxes(view).flatMap(box => {
+      const shared = overlap(box, bounds);
+      return shared ? { x, y, box: boxText(shared) } : [];
+    }),
   );
-  return mergeSquares([
-    ...stored,
-    ...(await groupCourses(db, inOpened, level, most)),
-  ]);
+  return {
+    pieces: sql`json_to_recordset(${JSON.stringify(pieces)}::json) as piece(x int, y int, box box)`,
+    // A box includes its far edges and a cell does not.
+    on: sql`${startPoint} <@ piece.box
+      and (${indexOf(courses.startLng, level)}, ${indexOf(courses.startLat, level)}) is not distinct from (piece.x, piece.y)`,
+  };
 }
 
 /** The cells whose stored count will not do: it is inexact, or their courses are to be listed. */
@@ -123,12 +127,7 @@ const placeOf = ({ x, y }: { x: number; y: number }) => `${x},${y}`;
 const indexOf = (degrees: unknown, level: number) =>
   sql<number>`floor(${degrees} / ${cellDeg(level)}::float8)::int`;
 
-const groupCourses = (
-  db: Db,
-  where: SQL | undefined,
-  level: number,
-  most: number,
-): Promise<Group[]> =>
+const groupCourses = (db: Db, level: number, most: number) =>
   db
     .select({
       x: indexOf(courses.startLng, level),
@@ -141,8 +140,8 @@ const groupCourses = (
       >`case when count(*) <= ${most} then to_json(array_agg(${courses.id})) end`,
     })
     .from(courses)
-    .where(where)
-    .groupBy(sql`1, 2`);
+    .groupBy(sql`1, 2`)
+    .$dynamic();
 
 function mergeSquares(groups: Group[]): Group[] {
   return [...Map.groupBy(groups, placeOf).values()].map(pieces =>
