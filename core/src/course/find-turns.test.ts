@@ -32,7 +32,7 @@ test('a turn names its point and its angle', () => {
   const line = through([0, 0], [100, 0], [100, -100]);
   expect(findTurns(line)).toEqual([
     {
-      index: 1,
+      index: 0,
       lat: line[1][0],
       lng: line[1][1],
       direction: 'right',

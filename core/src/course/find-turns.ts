@@ -1,6 +1,6 @@
 import { bearingDeg, distanceM } from '../geo/distance.ts';
 import { measureLine, pointAt, type MeasuredLine } from '../geo/line.ts';
-import { wrapDegrees, type LatLng } from '../geo/point.ts';
+import { toPoint, wrapDegrees, type LatLng } from '../geo/point.ts';
 import type { Turn } from './turn.ts';
 
 /** A change of bearing beyond this is a turn. */
@@ -13,6 +13,9 @@ const ARM_M = 18;
 /** An arm whose end lies nearer than this has curled up, as a track does at a red light. */
 const SHORTEST_ARM_M = 15;
 
+/** A turn makes its arms this much longer than the direct way, which rules out most points cheaply. */
+const LEAST_DETOUR_M = 2;
+
 const POINTS_A_STEP = 1000;
 
 interface Bend {
@@ -23,7 +26,7 @@ interface Bend {
 }
 
 interface Corner extends Bend {
-  index: number;
+  point: LatLng;
   sharpnessM: number;
 }
 
@@ -41,10 +44,9 @@ export function* searchTurns(
   const line = measureLine(polyline);
   return (yield* findCorners(line))
     .filter((corner, i, all) => !continuesCurve(line, all[i - 1], corner))
-    .map(({ index, atM, angleDeg }) => ({
+    .map(({ point, atM, angleDeg }, index) => ({
       index,
-      lat: polyline[index]![0],
-      lng: polyline[index]![1],
+      ...toPoint(point),
       direction: directionOf(angleDeg),
       distFromStartM: Math.round(atM),
       angleDeg: Math.round(angleDeg),
@@ -62,12 +64,24 @@ function directionOf(angleDeg: number): Turn['direction'] {
 
 /** Every point near a corner bends, so each corner keeps only its sharpest. */
 function* findCorners(line: MeasuredLine): Generator<void, Corner[]> {
+  const { points, alongM } = line;
   const corners: Corner[] = [];
-  for (let index = 1; index < line.points.length - 1; index++) {
+  let [behind, ahead] = [0, 0];
+  for (let index = 1; index < points.length - 1; index++) {
     if (index % POINTS_A_STEP === 0) yield;
-    const bend = bendAt(line, line.alongM[index]!);
+    const atM = alongM[index]!;
+    while (alongM[behind + 1]! <= atM - ARM_M) behind++;
+    while (ahead < points.length - 1 && alongM[ahead]! < atM + ARM_M) ahead++;
+    const directM = distanceM(points[behind]!, points[ahead]!);
+    if (alongM[ahead]! - alongM[behind]! - directM < LEAST_DETOUR_M) continue;
+
+    const bend = bendAt(line, atM);
     if (!bend || Math.abs(bend.angleDeg) <= TURN_DEG) continue;
-    const corner = { ...bend, index, sharpnessM: sharpnessAt(line, bend.atM) };
+    const corner = {
+      ...bend,
+      point: points[index]!,
+      sharpnessM: sharpnessAt(line, bend.atM),
+    };
     const last = corners.at(-1);
     if (!last || !sameCorner(last, corner)) corners.push(corner);
     else if (corner.sharpnessM > last.sharpnessM + 0.01)

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { latSchema, lngSchema } from '../geo/point.ts';
 
 export const turnSchema = z.object({
+  /** Its place among the course's turns, from 0. */
   index: z.int().min(0),
   lat: latSchema,
   lng: lngSchema,

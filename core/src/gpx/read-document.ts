@@ -4,7 +4,7 @@ import type { LatLng } from '../geo/point.ts';
 import { decode } from './decode.ts';
 import type { Work } from './pacing.ts';
 import { GpxRefusal } from './problems.ts';
-import { sliceXml } from './slice-xml.ts';
+import { localName, sliceXml } from './slice-xml.ts';
 
 /** The text of an element's simple children, by their local names. */
 export type Labels = Partial<Record<(typeof LABELS)[number], string>>;
@@ -48,7 +48,8 @@ export function* readDocument(bytes: Uint8Array): Work<GpxDocument> {
     preserveOrder: true,
     ignoreAttributes: false,
     attributeNamePrefix: '',
-    removeNSPrefix: true,
+    // `removeNSPrefix` would also split the name of every attribute.
+    transformTagName: localName,
     parseTagValue: false,
     trimValues: false,
     processEntities: false,
@@ -154,7 +155,7 @@ function textOf(nodes: XmlNode[]): string {
 
 /** NaN unless it is a number. Some exporters write the decimal comma of their locale. */
 export const toNumber = (text: string | undefined): number =>
-  text?.trim() ? Number(text.replace(',', '.')) : NaN;
+  Number(text) || (text?.trim() ? Number(text.replace(',', '.')) : NaN);
 
 /** Makes a reader of the text of one element in a point's content. */
 export function valueIn(localNames: string) {

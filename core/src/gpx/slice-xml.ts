@@ -102,7 +102,7 @@ export function* sliceXml(
   if (open.length > 0) throw new GpxRefusal('gpx_cut_off');
 }
 
-const localName = (name: string) => name.slice(name.indexOf(':') + 1);
+export const localName = (name: string) => name.slice(name.indexOf(':') + 1);
 
 function nameEnd(text: string, start: number): number {
   let at = start;

@@ -31,7 +31,7 @@ describe('saving', () => {
       polyline,
       start: toPoint(polyline[0]),
       finish: toPoint(polyline[2]),
-      turns: [{ index: 1, direction: 'left', distFromStartM: 700 }],
+      turns: [{ index: 0, direction: 'left', distFromStartM: 700 }],
       taps: [{ index: 0 }, { index: 1 }, { index: 2 }],
       ratingAvg: null,
       shareUrl: `${server.url}/c/${course.id}`,

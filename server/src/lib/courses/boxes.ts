@@ -17,12 +17,16 @@ export const widthDeg = ({ west, east }: Bounds) =>
 /** What two plain boxes share, if anything. */
 export function overlap(a: Bounds, b: Bounds): Bounds | null {
   const [west, east] = [Math.max(a.west, b.west), Math.min(a.east, b.east)];
-  const [south, north] = [Math.max(a.south, b.south), Math.min(a.north, b.north)];
+  const [south, north] = [
+    Math.max(a.south, b.south),
+    Math.min(a.north, b.north),
+  ];
   return west <= east && south <= north ? { west, south, east, north } : null;
 }
 
 /** As PostgreSQL reads a `box`. */
-export const boxText = ({ west, south, east, north }: Bounds) => `(${west},${south}),(${east},${north})`;
+export const boxText = ({ west, south, east, north }: Bounds) =>
+  `(${west},${south}),(${east},${north})`;
 
 /** A condition on a `point(lng, lat)`, which a GiST index answers. */
 export const within = (point: SQL, ...boxes: Bounds[]): SQL =>

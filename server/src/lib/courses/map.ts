@@ -61,7 +61,12 @@ export async function coursesOnMap(db: Db, view: MapView) {
   };
 }
 
-async function groupsIn(db: Db, view: MapView, level: number, most: number): Promise<Group[]> {
+async function groupsIn(
+  db: Db,
+  view: MapView,
+  level: number,
+  most: number,
+): Promise<Group[]> {
   const storedLevel = STORED_LEVELS.find(stored => stored >= level);
   if (storedLevel === undefined)
     return groupCourses(db, level, most).where(passing(view));
@@ -78,7 +83,9 @@ async function groupsIn(db: Db, view: MapView, level: number, most: number): Pro
   if (opened.size === 0) return mergeSquares(stored);
 
   const { pieces, on } = joinCells(opened, storedLevel, view.bbox);
-  const counted = await groupCourses(db, level, most).innerJoin(pieces, on).where(passing({ ...view, bbox: undefined }));
+  const counted = await groupCourses(db, level, most)
+    .innerJoin(pieces, on)
+    .where(passing({ ...view, bbox: undefined }));
   return mergeSquares([...stored, ...counted]);
 }
 
