@@ -9,6 +9,14 @@ CREATE TABLE "body_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "course_cells" (
 	"level" integer NOT NULL,
 	"x" integer NOT NULL,
@@ -85,11 +93,31 @@ CREATE TABLE "created_ids" (
 	"creator_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "crew_members" (
+	"crew_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "crew_members_crew_id_user_id_pk" PRIMARY KEY("crew_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "crews" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"search_text" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"time_zone" text NOT NULL,
+	"join_mode" text NOT NULL,
 	"leader_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "flash_run_joins" (
+	"flash_run_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "flash_run_joins_flash_run_id_user_id_pk" PRIMARY KEY("flash_run_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "flash_runs" (
@@ -99,6 +127,11 @@ CREATE TABLE "flash_runs" (
 	"course_id" uuid,
 	"title" text NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
+	"meet_lat" double precision NOT NULL,
+	"meet_lng" double precision NOT NULL,
+	"pace_s_per_km" integer,
+	"cap" integer NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -117,6 +150,25 @@ CREATE TABLE "notifications" (
 	"kind" text NOT NULL,
 	"flash_run_id" uuid,
 	"details" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"stored" boolean DEFAULT false NOT NULL,
+	"post_id" uuid,
+	"position" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"crew_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"run_id" uuid,
+	"course_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -292,6 +344,8 @@ CREATE TABLE "xp_events" (
 );
 --> statement-breakpoint
 ALTER TABLE "body_entries" ADD CONSTRAINT "body_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "course_lines" ADD CONSTRAINT "course_lines_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "course_ratings" ADD CONSTRAINT "course_ratings_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "course_ratings" ADD CONSTRAINT "course_ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -301,13 +355,23 @@ ALTER TABLE "course_saves" ADD CONSTRAINT "course_saves_course_id_courses_id_fk"
 ALTER TABLE "course_saves" ADD CONSTRAINT "course_saves_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courses" ADD CONSTRAINT "courses_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "created_ids" ADD CONSTRAINT "created_ids_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_members" ADD CONSTRAINT "crew_members_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_members" ADD CONSTRAINT "crew_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crews" ADD CONSTRAINT "crews_leader_id_users_id_fk" FOREIGN KEY ("leader_id") REFERENCES "public"."users"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flash_run_joins" ADD CONSTRAINT "flash_run_joins_flash_run_id_flash_runs_id_fk" FOREIGN KEY ("flash_run_id") REFERENCES "public"."flash_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flash_run_joins" ADD CONSTRAINT "flash_run_joins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flash_runs" ADD CONSTRAINT "flash_runs_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flash_runs" ADD CONSTRAINT "flash_runs_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flash_runs" ADD CONSTRAINT "flash_runs_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_flash_run_id_flash_runs_id_fk" FOREIGN KEY ("flash_run_id") REFERENCES "public"."flash_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "publications" ADD CONSTRAINT "publications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rentals" ADD CONSTRAINT "rentals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rentals" ADD CONSTRAINT "rentals_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -326,6 +390,8 @@ ALTER TABLE "station_log" ADD CONSTRAINT "station_log_subject_id_users_id_fk" FO
 ALTER TABLE "users" ADD CONSTRAINT "users_is_staff_of_station_id_stations_id_fk" FOREIGN KEY ("is_staff_of_station_id") REFERENCES "public"."stations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_events" ADD CONSTRAINT "xp_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "body_entries_user_id_date_created_at_id_index" ON "body_entries" USING btree ("user_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "course_ratings_user_id_index" ON "course_ratings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "course_reports_user_id_index" ON "course_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "course_reports_created_at_index" ON "course_reports" USING btree ("created_at");--> statement-breakpoint
@@ -334,13 +400,23 @@ CREATE INDEX "courses_author_id_created_at_index" ON "courses" USING btree ("aut
 CREATE INDEX "courses_start_index" ON "courses" USING gist (point(start_lng, start_lat)) WHERE listed;--> statement-breakpoint
 CREATE INDEX "courses_search_index" ON "courses" USING gin ("search_grams") WHERE listed;--> statement-breakpoint
 CREATE INDEX "created_ids_creator_id_index" ON "created_ids" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "crew_members_crew_id_status_joined_at_user_id_index" ON "crew_members" USING btree ("crew_id","status","joined_at","user_id");--> statement-breakpoint
+CREATE INDEX "crew_members_user_id_index" ON "crew_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "crews_leader_id_index" ON "crews" USING btree ("leader_id");--> statement-breakpoint
+CREATE INDEX "crews_lat_lng_index" ON "crews" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "flash_run_joins_user_id_index" ON "flash_run_joins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "flash_runs_crew_id_starts_at_index" ON "flash_runs" USING btree ("crew_id","starts_at");--> statement-breakpoint
 CREATE INDEX "flash_runs_host_id_index" ON "flash_runs" USING btree ("host_id");--> statement-breakpoint
 CREATE INDEX "flash_runs_course_id_index" ON "flash_runs" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_flash_run_id_index" ON "notifications" USING btree ("flash_run_id");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "photos_post_id_index" ON "photos" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "posts_crew_id_created_at_id_index" ON "posts" USING btree ("crew_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "posts_run_id_index" ON "posts" USING btree ("run_id") WHERE "posts"."run_id" is not null;--> statement-breakpoint
+CREATE INDEX "posts_course_id_index" ON "posts" USING btree ("course_id") WHERE "posts"."course_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "rentals_active_code" ON "rentals" USING btree ("code") WHERE "rentals"."ended_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "rentals_one_active_pair" ON "rentals" USING btree ("user_id") WHERE "rentals"."ended_at" is null and "rentals"."kind" = 'shoes';--> statement-breakpoint
 CREATE UNIQUE INDEX "rentals_active_locker" ON "rentals" USING btree ("station_id","locker") WHERE "rentals"."ended_at" is null;--> statement-breakpoint

@@ -1,3 +1,6 @@
+import { sweepPhotos } from '../lib/photos/removal.ts';
 import type { Job } from './job.ts';
 
-export const crewsJobs: Job[] = [];
+export const crewsJobs: Job[] = [
+  { name: 'remove unused photos', schedule: '41 * * * *', run: sweepPhotos },
+];

@@ -1,7 +1,31 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { courses } from '../db/schema/courses.ts';
+import { flashRuns } from '../db/schema/flash-runs.ts';
+import { posts } from '../db/schema/posts.ts';
+import { activeIn } from './membership.ts';
 
 /**
- * A condition on `courses`: the course is attached to a flash run or a post of
- * a crew in which this user is active. No crew holds a course yet.
+ * The crews to which the author of a row of `courses` has attached it. Nobody else's
+ * attaching counts, or a course that turned private would stay open against its author's will.
  */
-export const sharedWithCrewOf = (_userId: string): SQL => sql`false`;
+const crewsGivenCourse = sql`(
+  select ${posts.crewId} from ${posts} where ${and(
+    eq(posts.courseId, courses.id),
+    eq(posts.authorId, courses.authorId),
+    activeIn(posts.crewId, courses.authorId),
+  )}
+  union all
+  select ${flashRuns.crewId} from ${flashRuns} where ${and(
+    eq(flashRuns.courseId, courses.id),
+    eq(flashRuns.hostId, courses.authorId),
+    isNull(flashRuns.cancelledAt),
+    activeIn(flashRuns.crewId, courses.authorId),
+  )})`;
+
+/** A condition on `courses`: its author has shared it with this crew. */
+export const sharedWithCrew = (crewId: string): SQL =>
+  sql`${crewId} in ${crewsGivenCourse}`;
+
+/** A condition on `courses`: its author has shared it with a crew in which this user is active. */
+export const sharedWithCrewOf = (userId: string): SQL =>
+  sql`exists (select from ${crewsGivenCourse} given where ${activeIn(sql`given.crew_id`, userId)})`;

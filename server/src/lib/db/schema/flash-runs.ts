@@ -1,4 +1,11 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, instantNow, primaryId } from '../columns.ts';
 import { courses } from './courses.ts';
 import { crews } from './crews.ts';
@@ -16,6 +23,11 @@ export const flashRuns = pgTable(
     courseId: uuid().references(() => courses.id, { onDelete: 'set null' }),
     title: text().notNull(),
     startsAt: instant().notNull(),
+    meetLat: doublePrecision().notNull(),
+    meetLng: doublePrecision().notNull(),
+    paceSPerKm: integer('pace_s_per_km'),
+    cap: integer().notNull(),
+    cancelledAt: instant(),
     createdAt: instantNow(),
   },
   table => [
@@ -24,3 +36,5 @@ export const flashRuns = pgTable(
     index().on(table.courseId),
   ],
 );
+
+export type FlashRunRow = typeof flashRuns.$inferSelect;

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { userText } from '../text/user-text.ts';
+
+export const MAX_POST_LENGTH = 2000;
+export const MAX_COMMENT_LENGTH = 500;
+
+export const PHOTO_LIMITS = {
+  perPost: 4,
+  megabytes: 10,
+  megapixels: 50,
+  /** A stored photo's longer side. */
+  sidePx: 1600,
+};
+
+const id = z.guid().toLowerCase();
+
+export const postSchema = z
+  .object({
+    text: userText(0, MAX_POST_LENGTH).default(''),
+    photoKeys: z
+      .array(id)
+      .max(PHOTO_LIMITS.perPost)
+      .refine(keys => new Set(keys).size === keys.length, 'A photo is repeated')
+      .default([]),
+    runId: id.nullish(),
+    courseId: id.nullish(),
+  })
+  .refine(
+    ({ text, photoKeys, runId, courseId }) =>
+      Boolean(text || photoKeys.length || runId || courseId),
+    { path: ['text'], message: 'Write something or add a photo' },
+  );
+export type PostInput = z.infer<typeof postSchema>;
+
+export const commentSchema = z.object({
+  text: userText(1, MAX_COMMENT_LENGTH),
+});

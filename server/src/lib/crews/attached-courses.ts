@@ -1,0 +1,60 @@
+import { and, eq, inArray, or } from 'drizzle-orm';
+import { readableBy, requireCourse } from '../courses/access.ts';
+import { courses } from '../db/schema/courses.ts';
+import type { Db, Tx } from '../db/types.ts';
+import { forbidden } from '../errors.ts';
+import { sharedWithCrew } from './course-access.ts';
+
+/** Refuses a course that the user cannot read, or may read but not pass on. It then stays until the commit. */
+export async function requireAttachable(
+  tx: Tx,
+  courseId: string,
+  crewId: string,
+  userId: string,
+): Promise<void> {
+  await requireCourse(tx, courseId, { userId });
+  const [course] = await tx
+    .select({ id: courses.id })
+    .from(courses)
+    .where(
+      and(
+        eq(courses.id, courseId),
+        or(
+          eq(courses.visibility, 'public'),
+          eq(courses.authorId, userId),
+          sharedWithCrew(crewId),
+        ),
+      ),
+    )
+    .for('key share');
+  if (!course)
+    throw forbidden(
+      'Only its author can share a private course.',
+      'not_yours_to_share',
+    );
+}
+
+/** Gives each row its `course`: null if it has none, or none that the reader may see. */
+export async function withCourses<Row extends { courseId: string | null }>(
+  db: Db,
+  rows: Row[],
+  userId: string,
+) {
+  const ids = rows.flatMap(row => row.courseId ?? []);
+  const found = ids.length
+    ? await db
+        .select({
+          id: courses.id,
+          title: courses.title,
+          distanceM: courses.distanceM,
+          thumbnail: courses.thumbnail,
+        })
+        .from(courses)
+        .where(and(inArray(courses.id, ids), readableBy({ userId })))
+    : [];
+  const byId = new Map(found.map(course => [course.id, course]));
+  return rows.map(row => {
+    const course = byId.get(row.courseId ?? '') ?? null;
+    return { ...row, course, courseId: course?.id ?? null };
+  });
+}

@@ -1,0 +1,118 @@
+import { DONE_AFTER_MS } from '@route-crew/core/crew/flash-run';
+import { POINTS, shiftMonth } from '@route-crew/core/crew/ranking';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { and, eq, gte, isNull, lt, lte, or, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import { crewMembers } from '../db/schema/crew-members.ts';
+import type { CrewRow } from '../db/schema/crews.ts';
+import { flashRunJoins } from '../db/schema/flash-run-joins.ts';
+import { flashRuns } from '../db/schema/flash-runs.ts';
+import { runs } from '../db/schema/runs.ts';
+import { users } from '../db/schema/users.ts';
+import type { Db } from '../db/types.ts';
+import { readCursor, toPage, type PageQuery } from '../paging.ts';
+import { publicUserColumns } from '../users/users.ts';
+import { isActive, requireMember } from './membership.ts';
+
+/** Every active member's month, from the runs' stored distances. Nothing is kept, so it follows every deletion. */
+function standings(db: Db, crew: CrewRow, month: string) {
+  const startOf = (which: string) =>
+    fromZonedTime(`${which}-01T00:00`, crew.timeZone);
+  const inMonth = (time: PgColumn) =>
+    and(gte(time, startOf(month)), lt(time, startOf(shiftMonth(month, 1))));
+  const isHost = sql`${flashRuns.hostId} is not distinct from ${flashRunJoins.userId}`;
+  const isDone = lte(flashRuns.startsAt, new Date(Date.now() - DONE_AFTER_MS));
+
+  const flash = db
+    .select({
+      userId: flashRunJoins.userId,
+      hosted: sql`count(*) filter (where ${isHost} and ${isDone})`.as('hosted'),
+      joined: sql`count(*) filter (where not (${isHost}))`.as('joined'),
+    })
+    .from(flashRuns)
+    .innerJoin(flashRunJoins, eq(flashRunJoins.flashRunId, flashRuns.id))
+    .where(
+      and(
+        eq(flashRuns.crewId, crew.id),
+        inMonth(flashRuns.startsAt),
+        isNull(flashRuns.cancelledAt),
+      ),
+    )
+    .groupBy(flashRunJoins.userId)
+    .as('flash');
+  const ran = db
+    .select({ metres: sql`sum(${runs.distanceM})`.as('metres') })
+    .from(runs)
+    .where(
+      and(
+        eq(runs.userId, crewMembers.userId),
+        inMonth(runs.startedAt),
+        isNull(runs.uncountedReason),
+      ),
+    )
+    .as('ran');
+
+  const hosted = sql<number>`coalesce(${flash.hosted}, 0)::int`;
+  const joined = sql<number>`coalesce(${flash.joined}, 0)::int`;
+  const distanceM = sql<number>`coalesce(${ran.metres}, 0)::int`;
+  const worth = (kind: keyof typeof POINTS) => sql.raw(String(POINTS[kind]));
+  const points = sql<number>`(${hosted} * ${worth('hosted')} + ${joined} * ${worth('joined')} + ${distanceM} / 1000 * ${worth('km')})`;
+  const best = sql`order by ${points} desc, ${distanceM} desc`;
+  return db
+    .select({
+      userId: crewMembers.userId,
+      hosted: hosted.as('hosted_count'),
+      joined: joined.as('joined_count'),
+      distanceM: distanceM.as('distance_m'),
+      points: points.as('points'),
+      rank: sql<number>`(rank() over (${best}))::int`.as('rank'),
+      row: sql<number>`(row_number() over (${best}, ${crewMembers.userId}))::int`.as(
+        'row',
+      ),
+    })
+    .from(crewMembers)
+    .leftJoin(flash, eq(flash.userId, crewMembers.userId))
+    .crossJoinLateral(ran)
+    .where(and(eq(crewMembers.crewId, crew.id), isActive))
+    .as('standings');
+}
+
+/** A page of the table, and the reader's own row wherever it falls. */
+export async function rankCrew(
+  db: Db,
+  crewId: string,
+  userId: string,
+  query: PageQuery & { month?: string | undefined },
+) {
+  const crew = await requireMember(db, crewId, userId);
+  const month =
+    query.month ?? formatInTimeZone(new Date(), crew.timeZone, 'yyyy-MM');
+  const after = readCursor(z.int().min(0).max(1e9), query.cursor) ?? 0;
+  const last = after + query.limit + 1;
+  const table = standings(db, crew, month);
+  const rows = await db
+    .select({
+      userId: table.userId,
+      user: publicUserColumns,
+      hosted: table.hosted,
+      joined: table.joined,
+      distanceM: table.distanceM,
+      points: table.points,
+      rank: table.rank,
+      row: table.row,
+    })
+    .from(table)
+    .innerJoin(users, eq(users.id, table.userId))
+    .where(
+      or(
+        sql`${table.row} between ${after + 1} and ${last}`,
+        eq(table.userId, userId),
+      ),
+    )
+    .orderBy(table.row);
+  const onPage = rows.filter(({ row }) => row > after && row <= last);
+  const { items, nextCursor } = toPage(onPage, query.limit, ({ row }) => row);
+  const mine = rows.find(row => row.userId === userId) ?? null;
+  return { month, rows: items, mine, nextCursor };
+}

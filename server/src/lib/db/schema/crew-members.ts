@@ -1,0 +1,26 @@
+import { MEMBER_STATUSES } from '@route-crew/core/crew/crew';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instantNow } from '../columns.ts';
+import { crews } from './crews.ts';
+import { users } from './users.ts';
+
+/** Leaving deletes the row. A removed member's stays, which keeps them out. */
+export const crewMembers = pgTable(
+  'crew_members',
+  {
+    crewId: uuid()
+      .notNull()
+      .references(() => crews.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    status: text({ enum: MEMBER_STATUSES }).notNull(),
+    /** When they asked, until they are let in. */
+    joinedAt: instantNow(),
+  },
+  table => [
+    primaryKey({ columns: [table.crewId, table.userId] }),
+    index().on(table.crewId, table.status, table.joinedAt, table.userId),
+    index().on(table.userId),
+  ],
+);

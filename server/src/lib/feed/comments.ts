@@ -1,0 +1,76 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { createOnce } from '../create-once.ts';
+import { activeIn, lockCrew } from '../crews/membership.ts';
+import { comments } from '../db/schema/comments.ts';
+import { posts } from '../db/schema/posts.ts';
+import { users } from '../db/schema/users.ts';
+import type { Db } from '../db/types.ts';
+import { notFound } from '../errors.ts';
+import { pageByTime, type PageQuery } from '../paging.ts';
+import { publicUserColumns } from '../users/users.ts';
+import { lockForDeleting } from './posts.ts';
+
+const selectComments = (db: Db) =>
+  db
+    .select({ ...getTableColumns(comments), author: publicUserColumns })
+    .from(comments)
+    .innerJoin(users, eq(users.id, comments.authorId));
+
+const readablePost = (db: Db, postId: string, userId: string) =>
+  db
+    .select({ crewId: posts.crewId })
+    .from(posts)
+    .where(and(eq(posts.id, postId), activeIn(posts.crewId, userId)));
+
+function found<Post>([post]: Post[]): Post {
+  if (!post) throw notFound('post');
+  return post;
+}
+
+/** Oldest first. */
+export async function listComments(
+  db: Db,
+  postId: string,
+  userId: string,
+  query: PageQuery,
+) {
+  found(await readablePost(db, postId, userId));
+  const page = pageByTime(comments.createdAt, comments.id, query, 'oldest');
+  const rows = await selectComments(db)
+    .where(and(eq(comments.postId, postId), page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  const { items, nextCursor } = page.cut(rows, c => [c.createdAt, c.id]);
+  return { comments: items, nextCursor };
+}
+
+export const addComment = (
+  db: Db,
+  authorId: string,
+  input: { id?: string | undefined; postId: string; text: string },
+) =>
+  createOnce(db, {
+    id: input.id,
+    kind: 'comment',
+    creatorId: authorId,
+    async create(tx, id) {
+      const { crewId } = found(await readablePost(tx, input.postId, authorId));
+      await lockCrew(tx, crewId, authorId);
+      // The post or the membership may have gone during the wait.
+      found(await readablePost(tx, input.postId, authorId).for('key share'));
+      await tx.insert(comments).values({ ...input, id, authorId });
+    },
+    read: async (tx, id) =>
+      (await selectComments(tx).where(eq(comments.id, id)))[0],
+  });
+
+export const deleteComment = (db: Db, id: string, userId: string) =>
+  db.transaction(async tx => {
+    const [comment] = await tx
+      .select({ crewId: posts.crewId, authorId: comments.authorId })
+      .from(comments)
+      .innerJoin(posts, eq(posts.id, comments.postId))
+      .where(eq(comments.id, id));
+    await lockForDeleting(tx, 'comment', comment, userId);
+    await tx.delete(comments).where(eq(comments.id, id));
+  });

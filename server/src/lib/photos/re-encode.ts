@@ -1,0 +1,34 @@
+import { PHOTO_LIMITS } from '@route-crew/core/crew/post';
+import sharp from 'sharp';
+import { invalid } from '../errors.ts';
+
+/** JPEG, PNG, GIF and WebP. Nothing else reaches a decoder, least of all SVG. */
+const SIGNATURE = /^(ffd8ff|89504e47|47494638|52494646.{8}57454250)/;
+
+const notAnImage = () =>
+  invalid('not_an_image', 'That file is not a JPEG, PNG, WebP or GIF image.', {
+    field: 'file',
+  });
+
+/** An upright JPEG of bounded size, made from the pixels alone: no position, camera or time survives. */
+export async function reEncode(upload: Buffer): Promise<Buffer> {
+  const { megapixels, sidePx } = PHOTO_LIMITS;
+  if (!SIGNATURE.test(upload.toString('hex', 0, 12))) throw notAnImage();
+  const image = sharp(upload, { limitInputPixels: false, failOn: 'error' });
+  const header = await image.metadata().catch(() => null);
+  if (!header) throw notAnImage();
+  if (header.width * header.height > megapixels * 1e6)
+    throw invalid(
+      'too_many_pixels',
+      `That photo is over ${megapixels} megapixels.`,
+      { field: 'file' },
+    );
+  return image
+    .autoOrient()
+    .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 80 })
+    .timeout({ seconds: 10 })
+    .toBuffer()
+    .catch(() => Promise.reject(notAnImage()));
+}
