@@ -68,16 +68,17 @@ export function visibleBounds(look: Look, size: Size): Bounds {
     : { west, south, east, north };
 }
 
-/** The closest look that shows `bounds`, with room for the pins at its edges. */
+/** The closest look that shows `bounds`, with room at its edges for pins and the map's buttons. */
 export function fitLook(
   { west, south, east, north }: Bounds,
   { width, height }: Size,
 ): Look {
   const spanLng = east >= west ? east - west : east - west + 360;
-  const room = (side: number) => Math.max(side - 96, side / 2);
+  const room = (side: number, margin: number) =>
+    Math.max(side - 2 * margin, side / 2);
   const world = Math.min(
-    room(width) / (spanLng / 360),
-    room(height) / (southing(south) - southing(north)),
+    room(width, 64) / (spanLng / 360),
+    room(height, 46) / (southing(south) - southing(north)),
   );
   return {
     centre: [

@@ -118,7 +118,7 @@ export function ElevationProfile({ profile, height = 84, onScrub }: Props) {
       >
         {[0, 0.5, 1].map(share => (
           <Text key={share} figures size="caption" color="muted">
-            {format.distance(profile[last]!.atM * share, share && 1)}
+            {format.distance(profile[last]!.atM * share, share && 2)}
           </Text>
         ))}
       </View>

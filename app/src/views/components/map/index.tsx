@@ -19,7 +19,9 @@ import { useTiles } from './use-tiles';
 export type * from './types';
 
 export function RouteMap({ style, children, ...props }: RouteMapProps) {
+  const { t } = useTranslation();
   const palette = useMapPalette();
+  const tiles = useTiles();
   const [size, setSize] = useState<Size>();
   const measure = ({ nativeEvent }: LayoutChangeEvent) => {
     const { width, height } = nativeEvent.layout;
@@ -33,16 +35,27 @@ export function RouteMap({ style, children, ...props }: RouteMapProps) {
 
   return (
     <View
-      testID="route-map"
-      onLayout={measure}
       style={[
         { overflow: 'hidden', backgroundColor: palette.ground },
         !sized && { flex: 1 },
         style,
       ]}
     >
-      {size && <SizedMap {...props} size={size} />}
-      {children}
+      {tiles.failed && (
+        <Banner
+          icon="map-outline"
+          text={t('The map could not load. Routes still work.')}
+          action={{ label: t('Reload map'), onPress: tiles.retry }}
+        />
+      )}
+      <View
+        testID="route-map"
+        onLayout={measure}
+        style={{ flex: 1, overflow: 'hidden' }}
+      >
+        {size && <SizedMap {...props} size={size} tiles={tiles} />}
+        {children}
+      </View>
     </View>
   );
 }
@@ -50,13 +63,13 @@ export function RouteMap({ style, children, ...props }: RouteMapProps) {
 function SizedMap({
   label,
   size,
-  lines = [],
+  tiles,
+  lines: allLines = [],
   markers = [],
   interactive = true,
   ...props
-}: RouteMapProps & { size: Size }) {
-  const { t } = useTranslation();
-  const tiles = useTiles();
+}: RouteMapProps & { size: Size; tiles: ReturnType<typeof useTiles> }) {
+  const lines = allLines.filter(({ points }) => points.length > 1);
   const camera = useCamera(props.camera, size);
   const { look } = camera;
   const bounds = visibleBounds(look, size);
@@ -112,20 +125,8 @@ function SizedMap({
         {!tiles.drawn && <PlainMap {...surface} onGestureEnd={camera.moveTo} />}
       </View>
       {DRAWS_OWN_PATHS && tiles.drawn && <PathsCredit />}
-      {tiles.failed ? (
-        <Banner
-          icon="map-outline"
-          text={t('The map could not load. Routes still work.')}
-          action={{ label: t('Reload map'), onPress: tiles.retry }}
-        />
-      ) : (
-        offerPaths && (
-          <OutsidePathsBanner
-            look={look}
-            bounds={bounds}
-            onGo={camera.moveTo}
-          />
-        )
+      {offerPaths && !tiles.failed && (
+        <OutsidePathsBanner look={look} bounds={bounds} onGo={camera.moveTo} />
       )}
       {interactive && (
         <MapButtons

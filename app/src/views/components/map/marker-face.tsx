@@ -21,14 +21,15 @@ const STACKING: Partial<Record<MarkerKind, number>> = {
   start: 5,
   me: 6,
   focus: 6,
+  course: 7,
+  cluster: 7,
 };
 
 export const stackingOf = ({ kind, selected }: MapMarker) =>
-  selected ? 7 : (STACKING[kind] ?? 2);
+  selected ? 8 : (STACKING[kind] ?? 2);
 
 const ICONS = {
   start: 'play',
-  course: 'footsteps',
   water: 'water',
   locker: 'lock-closed',
   view: 'camera',
@@ -49,6 +50,7 @@ const Disc = ({ size, fill, edge = paper, children }: DiscProps) => (
   <View
     style={{
       minWidth: size,
+      paddingHorizontal: 1,
       height: size,
       borderRadius: size / 2,
       borderWidth: 2,
@@ -72,7 +74,7 @@ const Figure = (props: { size: number; colour?: string; text?: string }) => (
       color: props.colour ?? paper,
       fontSize: props.size,
       fontWeight: '700',
-      paddingHorizontal: 2,
+      paddingHorizontal: 1,
     }}
   >
     {props.text}
@@ -141,6 +143,12 @@ export function MarkerBadge({ kind, text, selected }: FaceProps) {
           <Figure size={11} colour={selected ? paper : ink} text={text} />
         </Disc>
       );
+    case 'course':
+      return (
+        <Disc size={24 + grown} fill={selected ? ink : PIN_COLOURS.course}>
+          <Figure size={10.5} text={text} />
+        </Disc>
+      );
     case 'cluster':
       return (
         <Disc size={38} fill={paper} edge={PIN_COLOURS.cluster}>
@@ -154,7 +162,7 @@ export function MarkerBadge({ kind, text, selected }: FaceProps) {
         </Disc>
       );
     default: {
-      const large = ['course', 'station', 'meeting', 'place'].includes(kind);
+      const large = ['station', 'meeting', 'place'].includes(kind);
       const size = (large ? 32 : 26) + grown;
       return (
         <Disc size={size} fill={PIN_COLOURS[kind]}>

@@ -27,6 +27,12 @@ export interface SurfaceProps {
  */
 export type TileStatus = 'starting' | 'ready' | 'patchy' | 'unavailable';
 
+export const isDrawn = (status: TileStatus): boolean =>
+  status === 'ready' || status === 'patchy';
+
+/** A map that has drawn nothing by now counts as failed, until it does. */
+export const TILES_DUE_MS = 10_000;
+
 export interface TileMapProps extends SurfaceProps {
   goal: Goal;
   /** Off where taps add points, so that two quick ones add two. */

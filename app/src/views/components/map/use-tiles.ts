@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useOnline } from '~/hooks/use-online';
-import type { TileStatus } from './surface';
+import { isDrawn, type TileStatus } from './surface';
 
 /** How the tiles are doing. A new `attempt` starts them afresh, as coming back online does. */
 export function useTiles() {
@@ -19,6 +19,6 @@ export function useTiles() {
     if (online && failed) retry();
   }
 
-  const drawn = status === 'ready' || status === 'patchy';
+  const drawn = isDrawn(status);
   return { status, setStatus, attempt, failed, drawn, retry };
 }

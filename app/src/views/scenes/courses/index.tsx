@@ -6,7 +6,6 @@ import { useDebounce } from 'use-debounce';
 import { useNavigation } from '~/hooks/use-navigation';
 import { useTheme } from '~/hooks/use-theme';
 import { AddButton } from '~/views/components/add-button';
-import { EmptyState } from '~/views/components/empty-state';
 import { IconButton } from '~/views/components/icon-button';
 import { Input } from '~/views/components/input';
 import type { MapViewport } from '~/views/components/map';
@@ -16,6 +15,7 @@ import { FilterChips, type Filters } from './filters';
 import { CourseList } from './list';
 import { LocationBanner } from './location-banner';
 import { CoursesMap } from './map';
+import { NothingFound } from './nothing-found';
 import { useAddMenu } from './use-add-menu';
 import { useFoundCourses } from './use-found-courses';
 import { useVantage } from './use-vantage';
@@ -61,23 +61,11 @@ export function CoursesScene() {
   }, [navigation, searching, t]);
 
   const filtered = filters.band !== undefined || filters.surface !== undefined;
-  const empty = filtered ? (
-    <EmptyState
-      icon="funnel-outline"
-      title={t('No courses match these filters')}
-      action={{ label: t('Clear filters'), onPress: () => setFilters({}) }}
-    />
-  ) : title ? (
-    <EmptyState
-      icon="search"
-      title={t('No course has “{{title}}” in its title', { title })}
-      text={t('Try a shorter word.')}
-    />
-  ) : (
-    <EmptyState
-      icon="footsteps-outline"
-      title={t('No courses here yet — create one')}
-      action={{ label: t('Create a course'), onPress: openAddMenu }}
+  const empty = (
+    <NothingFound
+      title={title}
+      onClearFilters={filtered ? () => setFilters({}) : undefined}
+      onCreate={openAddMenu}
     />
   );
   const count = found.total;

@@ -1,4 +1,3 @@
-import { distanceFigure } from '@route-crew/core/text/units';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,10 +49,9 @@ export function CoursesMap({
   const navigation = useNavigation();
   const [sharingAStart, setSharingAStart] = useState<CourseSummary[]>();
   const zoom = viewport?.zoom ?? 0;
-  const { pinned, clusters } = found;
   const pins = useMemo(
-    () => pinsAt(zoom, { courses: pinned ?? [], clusters: clusters ?? [] }),
-    [pinned, clusters, zoom],
+    () => (found.mapped ? pinsAt(zoom, found.mapped) : []),
+    [found.mapped, zoom],
   );
 
   const open = (id: string) => {
@@ -74,11 +72,9 @@ export function CoursesMap({
         kind: 'course',
         at,
         label: t('Start of {{title}}', { title: course.title }),
-        text: distanceFigure(
-          course.distanceM,
-          format.units,
-          course.distanceM < 10_000 ? 1 : 0,
-        ),
+        text: format
+          .distance(course.distanceM, course.distanceM < 10_000 ? 1 : 0)
+          .replace(' ', ''),
         selected: course.id === pointedId || undefined,
         onPress: () => open(course.id),
       };

@@ -1,7 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useFormat } from '~/hooks/use-format';
 import { api } from '~/lib/react-query/api';
-import { summariesIn } from '~/lib/react-query/course-types';
 import type { MapViewport } from '~/views/components/map';
 import { filterQuery, type Filters } from './filters';
 
@@ -49,14 +48,13 @@ export function useFoundCourses(
     { ...keeping, enabled: showsSpots },
   );
 
-  const courses = listed.data && summariesIn(listed.data);
+  const courses = listed.data?.courses;
   const inView = mapped.data?.clusters.reduce(
     (sum, { count }) => sum + count,
     mapped.data.courses.length,
   );
   return {
-    pinned: mapped.data && summariesIn(mapped.data),
-    clusters: mapped.data?.clusters,
+    mapped: mapped.data,
     spots: showsSpots ? spots.data?.spots : undefined,
     // The last view's emptiness says nothing about this one.
     courses: listed.isPlaceholderData && !courses?.length ? undefined : courses,

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '~/hooks/use-navigation';
 import { api } from '~/lib/react-query/api';
-import { summariesIn } from '~/lib/react-query/course-types';
 import { ADD_BUTTON_ROOM, AddButton } from '~/views/components/add-button';
 import { CourseRow } from '~/views/components/course-row';
 import { EmptyState } from '~/views/components/empty-state';
@@ -25,7 +24,7 @@ export function MyCoursesScene() {
     <>
       <PagedList
         query={query}
-        itemsOf={summariesIn}
+        itemsOf={page => page.courses}
         keyOf={course => course.id}
         renderItem={course => (
           <CourseRow

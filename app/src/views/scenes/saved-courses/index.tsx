@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useKeptSavedCourses } from '~/hooks/use-course';
 import { useNavigation } from '~/hooks/use-navigation';
 import { api } from '~/lib/react-query/api';
-import { summariesIn } from '~/lib/react-query/course-types';
 import { CourseRow } from '~/views/components/course-row';
 import { EmptyState } from '~/views/components/empty-state';
 import { PagedList } from '~/views/components/paged-list';
@@ -25,7 +24,7 @@ export function SavedCoursesScene() {
   return (
     <PagedList
       query={{ ...query, data: query.data ?? offline }}
-      itemsOf={summariesIn}
+      itemsOf={page => page.courses}
       keyOf={course => course.id}
       renderItem={course => (
         <CourseRow

@@ -38,7 +38,6 @@ export const PlainLine = memo(function PlainLine({
   size,
 }: Props) {
   const palette = useMapPalette();
-  if (points.length < 2) return null;
   const { colour, width, edgeWidth, dash } = strokeOf(kind, palette);
   const path = pathThrough(points.map(projector(look, size).toPixel));
   return (

@@ -59,10 +59,13 @@ export function ShareSheet({ course, onClose }: Props) {
     );
   }
   if (way && isAuthor) {
+    const getLink = guard.trimmed
+      ? t('Trim and get the link')
+      : t('Get the link');
     const label = {
-      link: t('Get the link'),
-      secret: t('Get the link'),
-      publish: t('Publish'),
+      link: getLink,
+      secret: getLink,
+      publish: guard.trimmed ? t('Trim and publish') : t('Publish'),
       file: t('Export GPX'),
     }[way];
     return (

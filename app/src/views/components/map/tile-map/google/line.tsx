@@ -14,7 +14,6 @@ export const GoogleLine = memo(function GoogleLine({
 }: Props) {
   const palette = useMapPalette();
   const coordinates = useMemo(() => points.map(toCoordinate), [points]);
-  if (coordinates.length < 2) return null;
   const { colour, width, edgeWidth, dash } = strokeOf(kind, palette);
   const zIndex = LINE_KINDS.indexOf(kind) * 2;
   // Google measures dashes in metres on iOS and in device pixels on Android.

@@ -5,13 +5,10 @@ import { useOnline } from '~/hooks/use-online';
 import { arrowsAlong } from '~/lib/map/along-line';
 import { MAX_ZOOM, metresPerPixel, MIN_ZOOM } from '~/lib/map/projection';
 import { strokeOf, useMapPalette } from '../../palette';
-import type { TileMapProps } from '../../surface';
+import { TILES_DUE_MS, type TileMapProps } from '../../surface';
 import { fromCoordinate, toCamera, ZOOM_OFFSET } from './coordinate';
 import { GoogleLine } from './line';
 import { GoogleArrow, GoogleMarker } from './marker';
-
-/** Google reports no tile errors, so tiles this late count as failed. */
-const TILES_DUE_MS = 10_000;
 
 export function GoogleMap(props: TileMapProps) {
   const { goal, look, size, lines, markers, interactive, onStatus } = props;
@@ -23,6 +20,7 @@ export function GoogleMap(props: TileMapProps) {
   const [late, setLate] = useState(false);
   const offline = !useOnline();
 
+  // Google reports no tile errors, so being late or offline has to tell.
   useEffect(() => {
     const timer = setTimeout(setLate, TILES_DUE_MS, true);
     return () => clearTimeout(timer);

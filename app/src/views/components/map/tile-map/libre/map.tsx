@@ -4,12 +4,13 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { MAX_ZOOM, MIN_ZOOM, type Look } from '~/lib/map/projection';
 import { serverUrl } from '~/lib/server-url';
 import { strokeOf, useMapPalette } from '../../palette';
-import type { TileMapProps } from '../../surface';
+import { isDrawn, type TileMapProps } from '../../surface';
 import { LINE_KINDS } from '../../types';
 import { ARROW_PIXEL_RATIO, arrowImage } from './arrow-image';
 import { LibreLine } from './line';
 import { LibreMarker } from './marker';
-import { mapStyle, PATHS_SOURCE } from './style';
+import { mapStyle } from './style';
+import { useHealth } from './use-health';
 
 // Metro does not bundle the worker, so the web build copies it here.
 setWorkerUrl('/app/maplibre/maplibre-gl-worker.mjs');
@@ -61,13 +62,7 @@ export function LibreMap(props: TileMapProps) {
         });
       }
       setMap(created);
-      onStatus('ready');
     });
-    created.on('error', event => {
-      const fromTiles = 'sourceId' in event && event.sourceId === PATHS_SOURCE;
-      onStatus(fromTiles ? 'patchy' : 'unavailable');
-    });
-    created.on('webglcontextlost', () => onStatus('unavailable'));
     created.on('click', ({ lngLat, originalEvent }) => {
       if (originalEvent.target !== created.getCanvas()) return;
       press([lngLat.lat, lngLat.wrap().lng]);
@@ -87,7 +82,7 @@ export function LibreMap(props: TileMapProps) {
       setMap(undefined);
       created.remove();
     };
-  }, [palette, interactive, onStatus]);
+  }, [palette, interactive]);
 
   useEffect(() => {
     if (!map) return;
@@ -96,9 +91,13 @@ export function LibreMap(props: TileMapProps) {
     else map.jumpTo(cameraOf(goal));
   }, [map, goal]);
 
+  const status = useHealth(map);
+  useEffect(() => onStatus(status), [status, onStatus]);
+
+  const name = isDrawn(status) ? label : '';
   useEffect(
-    () => map?.getCanvas().setAttribute('aria-label', label),
-    [map, label],
+    () => map?.getCanvas().setAttribute('aria-label', name),
+    [map, name],
   );
 
   const doubleTapZooms = interactive && props.doubleTapZooms;
