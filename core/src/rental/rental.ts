@@ -48,7 +48,10 @@ export const bookingRequestSchema = request
   );
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;
 
-export const bagDescriptionSchema = userText(0, 120);
+export const MAX_BAG_DESCRIPTION = 120;
+export const bagDescriptionSchema = userText(0, MAX_BAG_DESCRIPTION);
+
+export const MAX_STAFF_REASON = 200;
 
 /** Why staff did something, which the runner or the log shows. */
-export const staffReasonSchema = userText(2, 200);
+export const staffReasonSchema = userText(2, MAX_STAFF_REASON);

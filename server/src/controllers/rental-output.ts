@@ -14,8 +14,6 @@ import { ez } from 'express-zod-api';
 import { z } from 'zod';
 import { nextCursorSchema } from '../lib/paging.ts';
 
-const time = ez.dateOut();
-
 /** What a booking keeps of its station: enough to find it and to know its hours offline. */
 const placeOutput = z.object({
   id: z.uuid(),
@@ -35,8 +33,8 @@ export const stationOutput = placeOutput.extend({
   today: z.string(),
   openNow: z.boolean(),
   /** Null while it is closed, and where no closing is in sight. */
-  closesAt: time.nullable(),
-  opensAt: time.nullable(),
+  closesAt: ez.dateOut().nullable(),
+  opensAt: ez.dateOut().nullable(),
   prices: z
     .object({
       currency: z.string(),
@@ -59,18 +57,18 @@ const uncodedRental = z.object({
   kind: z.enum(RENTAL_KINDS),
   sizeMm: z.int().nullable(),
   locker: z.int().nullable(),
-  slotStart: time,
+  slotStart: ez.dateOut(),
   status: z.enum(RENTAL_STATUSES),
   free: z.boolean(),
   price: z.number().nullable(),
   currency: z.string().nullable(),
   bagDescription: z.string().nullable(),
-  createdAt: time,
-  expiresAt: time,
-  pickedUpAt: time.nullable(),
-  dueAt: time.nullable(),
+  createdAt: ez.dateOut(),
+  expiresAt: ez.dateOut(),
+  pickedUpAt: ez.dateOut().nullable(),
+  dueAt: ez.dateOut().nullable(),
   overdue: z.boolean(),
-  endedAt: time.nullable(),
+  endedAt: ez.dateOut().nullable(),
   cancelledBy: z.enum(CANCELLATIONS).nullable(),
   cancelReason: z.string().nullable(),
 });
@@ -80,8 +78,8 @@ export const rentalOutput = uncodedRental.extend({ code: z.string() });
 export const bookingOutput = z.object({
   id: z.uuid(),
   code: z.string(),
-  slotStart: time,
-  expiresAt: time,
+  slotStart: ez.dateOut(),
+  expiresAt: ez.dateOut(),
   station: placeOutput,
   rentals: z.array(rentalOutput),
 });
@@ -99,7 +97,7 @@ export const logOutput = z.object({
   entries: z.array(
     z.object({
       id: z.int(),
-      at: time,
+      at: ez.dateOut(),
       action: z.enum(STATION_ACTIONS),
       by: z.enum(ACTORS),
       actorId: z.uuid().nullable(),

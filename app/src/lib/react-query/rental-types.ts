@@ -1,0 +1,10 @@
+import type { Reply } from './api';
+
+export type Station = Reply<'get', '/stations/{id}'>;
+export type NearbyStation = Reply<'get', '/stations'>['stations'][number];
+export type Offer = Reply<'get', '/stations/{id}/offer'>;
+export type Slot = Offer['slots'][number];
+export type Today = Reply<'get', '/staff/today'>;
+export type StaffRental = Today['coming'][number];
+export type CounterRental = Reply<'post', '/staff/rentals/{id}/swap'>;
+export type LogEntry = Reply<'get', '/staff/log'>['entries'][number];

@@ -1,0 +1,32 @@
+import type { TFunction } from 'i18next';
+import type { Step } from './use-counter';
+
+/** What a step is called, on its button and once it is done. Bags are stored and collected. */
+export function stepName(
+  t: TFunction,
+  name: Step['action']['name'],
+  rentals: Step['rentals'],
+): string {
+  const which = rentals.length > 1 ? 'both' : (rentals[0]?.kind ?? 'shoes');
+  switch (name) {
+    case 'pick-up':
+      return {
+        shoes: t('Picked up'),
+        luggage: t('Stored'),
+        both: t('Picked up and stored'),
+      }[which];
+    case 'return':
+    case 'return-without-code':
+      return {
+        shoes: t('Returned'),
+        luggage: t('Collected'),
+        both: t('Returned and collected'),
+      }[which];
+    case 'swap':
+      return t('Swap size');
+    case 'cancel':
+      return t('Cancelled');
+    case 'write-off':
+      return t('Written off');
+  }
+}
