@@ -26,6 +26,8 @@ export interface RoutePicture {
 }
 
 const THUMBNAIL_POINTS = 64;
+/** A thumbnail of a longer line is picked from this many of its points. */
+const SAMPLED_POINTS = 4000;
 
 /** Fits a line of one point or more into a frame: centred, north up, in proportion. */
 export function routePicture(
@@ -75,7 +77,10 @@ export function routePicture(
 export function thumbnailLine(polyline: readonly LatLng[]): LatLng[] {
   const { west, south, east, north } = boundsOf(polyline);
   let toleranceM = Math.max(1, distanceM([south, west], [north, east]) / 200);
-  let points = polyline;
+  const stride = Math.ceil(polyline.length / SAMPLED_POINTS);
+  let points = polyline.filter(
+    (_, i) => i % stride === 0 || i === polyline.length - 1,
+  );
   do {
     points = simplify(points, toleranceM);
     toleranceM *= 1.5;

@@ -8,6 +8,8 @@ export const ALONG_M = 60;
 
 /** Points closer together than this add nothing to a kilometre mark. */
 const STEP_M = 10;
+/** Bounds the work for a course that winds round the same spots for hours. */
+const MOST_STEPS = 5000;
 const MOST_MARKS = 20;
 
 interface Approach {
@@ -30,9 +32,10 @@ export function spotsAlong<Spot extends Point>(
   index.finish();
 
   const passes = spots.map((): (Approach & { lastSeenM: number })[] => []);
+  const stepM = Math.max(STEP_M, line.lengthM / MOST_STEPS);
   for (let from = 0, to = 1; to < polyline.length; to++) {
     const spanM = line.alongM[to]! - line.alongM[from]!;
-    if (spanM < STEP_M && to < polyline.length - 1) continue;
+    if (spanM < stepM && to < polyline.length - 1) continue;
     const [a, b] = [polyline[from]!, polyline[to]!];
     const { mPerLat, mPerLng } = scaleAt(a[0]);
     for (const found of index.search(

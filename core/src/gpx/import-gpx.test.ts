@@ -220,6 +220,7 @@ describe('a refusal names its cause', () => {
     ['gpx_too_deep', `<gpx>${'<a>'.repeat(100_000)}`],
     ['gpx_too_deep', `<gpx><trk><trkseg><trkpt>${'<a>'.repeat(100)}`],
     ['gpx_malformed', '<gpx><trk></rte></gpx>'],
+    ['gpx_malformed', `<gpx><?note ${'a="" '.repeat(9000)}?></gpx>`],
     [
       'gpx_only_waypoints',
       `<gpx>${pointXml('wpt', 0)}${pointXml('wpt', 500)}</gpx>`,

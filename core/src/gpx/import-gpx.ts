@@ -104,7 +104,7 @@ function* draftsFrom(bytes: Uint8Array, fileName?: string): Work<GpxDraft[]> {
   const drafts: GpxDraft[] = [];
   for (const [index, part] of offered.entries()) {
     yield MEASURING;
-    const { points, contents } = thinned(part);
+    const { points, contents } = yield* thinned(part);
     const heightsM = contents.map(heightM);
     const elevGainM = climbM(heightsM);
     // A recording's description is a diary entry, often with times in it.
@@ -169,14 +169,16 @@ function partsOf({ trackSegments, routes, waypoints }: GpxDocument): Part[] {
   );
 }
 
-function thinned(part: Part): Pick<Part, 'points' | 'contents'> {
+function* thinned(part: Part): Work<Pick<Part, 'points' | 'contents'>> {
   let points = part.points;
   for (
     let toleranceM = 0.1;
     points.length > COURSE_LIMITS.points;
     toleranceM *= 4
-  )
+  ) {
     points = simplify(points, toleranceM);
+    yield MEASURING;
+  }
   if (points === part.points) return part;
   const kept = new Set(points);
   return {

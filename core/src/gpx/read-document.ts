@@ -143,12 +143,16 @@ function createReader() {
   return { document, visit };
 }
 
+/** No field holds more, even written wholly in entities, so the rest is not worth decoding. */
+const head = (text = '') => text.slice(0, 16_384);
+
 function textOf(nodes: XmlNode[]): string {
   return nodes
     .map(node => {
-      if (node['#text'] !== undefined) return entities.decode(node['#text']);
+      if (node['#text'] !== undefined)
+        return entities.decode(head(node['#text']));
       const children = Object.values(node)[0] as XmlNode[];
-      return CDATA in node ? (children[0]?.['#text'] ?? '') : textOf(children);
+      return CDATA in node ? head(children[0]?.['#text']) : textOf(children);
     })
     .join('');
 }

@@ -132,7 +132,9 @@ function asideEnd(text: string, at: number, outsideRoot: boolean): number {
     if (!text.startsWith(opener, at)) continue;
     const end = text.indexOf(closer, at + opener.length);
     if (end < 0) throw new GpxRefusal('gpx_cut_off');
-    return end + closer.length;
+    return opener === '<?' && end - at > MAX_TAG_CHARS
+      ? -1
+      : end + closer.length;
   }
   if (text.startsWith('<!ENTITY', at)) throw new GpxRefusal('gpx_entities');
   return outsideRoot ? at + 2 : -1;
