@@ -33,11 +33,11 @@ const fromWorld = (x: number, y: number): LatLng => [
 ];
 
 /** The parks, water and streets behind a route's picture; none outside the path data. */
-export function backdrop(
+export async function backdrop(
   paths: Paths,
   picture: RoutePicture,
   frame: Frame,
-): Markup[] {
+): Promise<Markup[]> {
   const { west, south, east, north } = picture.bounds;
   if (Math.max(north, -south) > 85) return [];
   const [topLeft, bottomRight] = [
@@ -58,7 +58,7 @@ export function backdrop(
       y < bottomRight.y * tiles;
       y++
     ) {
-      const bytes = x >= 0 && x < tiles && paths.tile(zoom, x, y);
+      const bytes = x >= 0 && x < tiles && (await paths.tile(zoom, x, y));
       if (!bytes) continue;
       for (const layer of Object.values(
         new VectorTile(new PbfReader(bytes)).layers,

@@ -21,17 +21,17 @@ const ARROWS = 8;
 const MOST_POINTS = 3000;
 
 /** A course over its streets, with its direction, a green start and a checkered finish. */
-export function routeDrawing(
+export async function routeDrawing(
   paths: Paths,
   polyline: LatLng[],
   frame: Frame,
-): Markup {
+): Promise<Markup> {
   const { width, height } = frame;
   let drawn = polyline;
   for (let toleranceM = 1; drawn.length > MOST_POINTS; toleranceM *= 3)
     drawn = simplify(drawn, toleranceM);
   const picture = routePicture(drawn, frame);
-  const streets = backdrop(paths, picture, frame);
+  const streets = await backdrop(paths, picture, frame);
   const { start, finish } = picture;
   // On a loop the two would cover each other.
   const apart = Math.hypot(start.x - finish.x, start.y - finish.y) < 12 ? 7 : 0;

@@ -33,7 +33,7 @@ export async function coursePage(
   const isPublic = course.visibility === 'public';
   const query = isPublic ? '' : keyQuery(key);
   const path = `courses/${course.id}`;
-  const map = await recentMap(course, async () =>
+  const map = await recentMap(course, () =>
     routeDrawing(paths, course.polyline, MAP),
   );
   const profile = profileDrawing(course.polyline, course.elevations);

@@ -19,7 +19,7 @@ export const previewOf = async (services: Services, id: string) =>
 
 async function paint({ db, paths }: Services, id: string) {
   const { line } = await readCourseWithLine(db, id, {});
-  const { text } = routeDrawing(paths, line.polyline, {
+  const { text } = await routeDrawing(paths, line.polyline, {
     width: PREVIEW.width / SCALE,
     height: PREVIEW.height / SCALE,
     padding: 30,
