@@ -69,7 +69,7 @@ export const getTile = answeringWith(
     ),
   output: fileOutput,
   handler: async ({ input, ctx }) => {
-    const tile = ctx.services.paths.tile(input.z, input.x, input.y);
+    const tile = await ctx.services.paths.tile(input.z, input.x, input.y);
     return {
       body: Buffer.from(tile ?? []),
       status: tile ? 200 : 204,

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { COURSE_LIMITS } from '@route-crew/core/course/course';
 import type { LatLng } from '@route-crew/core/geo/point';
 import type { Logger } from '../logger.ts';
+import { RecentlyUsed } from '../paths/recently-used.ts';
 import { StartupError } from '../settings.ts';
 import {
   cornerOf,
@@ -55,17 +56,9 @@ export async function openElevation(
   logger: Logger,
 ): Promise<HeightsAlong> {
   const tiles = await listTiles(dir, logger);
-  // In order of last use.
-  const bands = new Map<string, Buffer>();
-
-  async function bandOf(tile: HgtTile, band: number): Promise<Buffer> {
-    const key = `${band} ${tile.file}`;
-    const rows = bands.get(key) ?? (await readBand(tile, band));
-    bands.delete(key);
-    bands.set(key, rows);
-    if (bands.size > CACHED_BANDS) bands.delete(bands.keys().next().value!);
-    return rows;
-  }
+  const bands = new RecentlyUsed<Promise<Buffer>>(CACHED_BANDS);
+  const bandOf = (tile: HgtTile, band: number) =>
+    bands.get(`${band} ${tile.file}`, () => readBand(tile, band));
 
   /** A point on a tile's south or west edge is in its neighbour too. */
   function tileAt([lat, lng]: LatLng) {

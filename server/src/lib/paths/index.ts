@@ -6,13 +6,13 @@ import { loadNetwork } from './load-network.ts';
 import { findLoops } from './loops/index.ts';
 import { Router } from './routing/router.ts';
 import { snapTaps } from './routing/snap.ts';
-import { drawTile } from './tiles/index.ts';
+import { tileSource } from './tiles/index.ts';
 import { describeLine } from './turns/index.ts';
 import type { Paths } from './types.ts';
 
 export type { Paths };
 
-const BUNDLED_FILE = join(
+export const BUNDLED_FILE = join(
   import.meta.dirname,
   '../../../assets/gothenburg.osm.pbf',
 );
@@ -58,6 +58,6 @@ export async function loadPaths(
     },
     describe: async polyline =>
       withHeights(await describeLine(router, polyline), polyline),
-    tile: (z, x, y) => drawTile(network, z, x, y),
+    tile: tileSource(network),
   };
 }

@@ -14,7 +14,7 @@ import Flatbush from 'flatbush';
 import type { Network } from './network.ts';
 
 /** Raise this whenever the compiler's output changes, walking rules and costs included. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 3;
 const FILE_NAME = 'network.bin';
 const ARRAY_TYPES = { Uint8Array, Int32Array, Float32Array };
 
@@ -78,7 +78,8 @@ export async function writeCachedNetwork(
 }
 
 async function readBytes(file: FileHandle, size: number) {
-  const bytes = new Uint8Array(size);
+  // Node aborts on a read of 2 GB, which a damaged size could ask for.
+  const bytes = new Uint8Array(Math.min(size, (await file.stat()).size));
   const { bytesRead } = await file.read(bytes);
   if (bytesRead < size) throw new Error('The cached paths are cut short');
   return bytes;

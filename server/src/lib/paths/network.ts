@@ -76,7 +76,10 @@ export const chainOf = (step: number): number => step >> 1;
 export const isBackwards = (step: number): boolean => (step & 1) === 1;
 export const reversed = (step: number): number => step ^ 1;
 
-export const coordAt = ({ coords }: Shapes, point: number): LatLng => [
+export const coordAt = (
+  { coords }: Pick<Shapes, 'coords'>,
+  point: number,
+): LatLng => [
   coords[point * 2]! / UNITS_PER_DEGREE,
   coords[point * 2 + 1]! / UNITS_PER_DEGREE,
 ];

@@ -63,5 +63,5 @@ export interface Paths {
   /** The turns, forks, surface and heights of a drawn or recorded line. */
   describe(polyline: readonly LatLng[]): Promise<LineDescription>;
   /** A Mapbox vector tile, or null where there is nothing to draw. */
-  tile(z: number, x: number, y: number): Uint8Array | null;
+  tile(z: number, x: number, y: number): Promise<Uint8Array | null>;
 }

@@ -25,7 +25,7 @@ export const ROLES = {
   trail:    { cost: 1,    dislike: 1,   prominence: 1, drawnAs: 'trail',  minZoom: 12 },
   sidewalk: { cost: 1,    dislike: 1.3, prominence: 1, drawnAs: 'foot',   minZoom: 14 },
   crossing: { cost: 1.05, dislike: 1.5, prominence: 0, drawnAs: 'foot',   minZoom: 14 },
-  square:   { cost: 1,    dislike: 1.2, prominence: 0, drawnAs: 'foot',   minZoom: 14 },
+  square:   { cost: 1.05, dislike: 1.6, prominence: 0, drawnAs: 'foot',   minZoom: 14 },
   passage:  { cost: 1.15, dislike: 3,   prominence: 0, drawnAs: 'foot',   minZoom: 14 },
   steps:    { cost: 1.15, dislike: 4,   prominence: 0, drawnAs: 'steps',  minZoom: 14 },
 } as const satisfies Record<string, Traits>;

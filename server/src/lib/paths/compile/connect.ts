@@ -1,4 +1,3 @@
-import type Flatbush from 'flatbush';
 import {
   chainOf,
   reversed,
@@ -7,23 +6,9 @@ import {
   type Pieces,
 } from '../network.ts';
 
-/** Renumbers junctions in the index's order, so that neighbours on the ground are neighbours in memory. */
-function renumberJunctions({ origin }: Chains, index: Flatbush): number {
-  const renumbered = new Int32Array(origin.length).fill(-1);
-  let count = 0;
-  index.search(-Infinity, -Infinity, Infinity, Infinity, chain => {
-    for (let step = chain * 2; step < chain * 2 + 2; step++) {
-      if (renumbered[origin[step]!]! < 0) renumbered[origin[step]!] = count++;
-      origin[step] = renumbered[origin[step]!]!;
-    }
-    return false;
-  });
-  return count;
-}
-
-export function connectJunctions(chains: Chains, index: Flatbush): Junctions {
-  const count = renumberJunctions(chains, index);
+export function connectJunctions(chains: Chains): Junctions {
   const { origin } = chains;
+  const count = origin.reduce((a, b) => Math.max(a, b)) + 1;
   const firstArc = new Int32Array(count + 1);
   for (let step = 0; step < origin.length; step++) firstArc[origin[step]!]!++;
   for (let j = 1; j <= count; j++) firstArc[j]! += firstArc[j - 1]!;

@@ -13,19 +13,19 @@ import { measureLandmarks } from './landmarks.ts';
 import { mergeChains } from './merge-chains.ts';
 import type { Progress } from './progress.ts';
 import { readExtract } from './read-extract.ts';
+import { sortChains } from './sort-chains.ts';
 
 /** Kept apart so that the file's nodes are freed before the network is built. */
 async function readShapes(file: string, progress: Progress) {
-  const extract = await readExtract(file, progress).catch((cause: unknown) => {
+  const extract = await readExtract(file, progress).catch((error: Error) => {
     throw new StartupError(
-      `PATHS_FILE is not a whole, zlib-compressed .osm.pbf file: ${file}`,
-      { cause },
+      `PATHS_FILE cannot be read as an .osm.pbf file (${error.message}): ${file}`,
     );
   });
   progress('merging ways', 0);
   return {
     ways: extract.ways,
-    chains: mergeChains(extract),
+    chains: sortChains(mergeChains(extract)),
     areas: collectAreas(extract),
   };
 }
@@ -39,7 +39,7 @@ export async function compileNetwork(
   const chainIndex = indexShapes(chains);
   if (!chainIndex)
     throw new StartupError(`PATHS_FILE holds no walkable way: ${file}`);
-  const junctions = connectJunctions(chains, chainIndex);
+  const junctions = connectJunctions(chains);
   const pieces = findPieces(chains, junctions);
   const overviewChains = chains.way
     .map((way, chain) =>

@@ -4,8 +4,9 @@ import { ROLES } from '../way.ts';
 import { GrowingArray } from './growing-array.ts';
 import { NODE, type Extract } from './read-extract.ts';
 
-/** Longer chains are cut, which keeps their boxes tight and a tap's projection cheap. */
+/** Longer chains are cut: boxes stay tight, taps project cheaply, and a loop can turn anywhere. */
 const MAX_SEGMENTS = 32;
+const LONG_M = 400;
 
 /**
  * The segments of all paths, each as two ends. An end is `2 * i` or `2 * i + 1`
@@ -49,6 +50,7 @@ export function mergeChains(extract: Extract): Chains {
   const firstPoint = new GrowingArray(Int32Array);
   const origin = new GrowingArray(Int32Array);
   const way = new GrowingArray(Int32Array);
+  const lengthsM = new GrowingArray(Float64Array);
   const junctionOfNode = new Int32Array(extract.states.length).fill(-1);
   const merged = new Uint8Array(wayOfSegment.length);
   let junctionCount = 0;
@@ -71,12 +73,22 @@ export function mergeChains(extract: Extract): Chains {
       let node = nodeAt(end);
       addJunction(node);
       addPoint(node);
-      for (let n = 0; n < MAX_SEGMENTS && end >= 0 && !merged[end >> 1]; n++) {
+      let lengthM = 0;
+      for (
+        let n = 0;
+        n < MAX_SEGMENTS && lengthM < LONG_M && end >= 0 && !merged[end >> 1];
+        n++
+      ) {
         merged[end >> 1] = 1;
         node = nodeAt(end ^ 1);
+        lengthM += distanceM(
+          coordAt(extract, nodeAt(end)),
+          coordAt(extract, node),
+        );
         addPoint(node);
         end = onwardEnd(end ^ 1);
       }
+      lengthsM.push(lengthM);
       addJunction(node);
     }
   };
@@ -90,26 +102,17 @@ export function mergeChains(extract: Extract): Chains {
   }
   firstPoint.push(coords.length / 2);
 
-  const chains = {
+  const wayOfChain = way.finish();
+  const lengthM = new Float32Array(lengthsM.finish());
+  return {
     coords: coords.finish(),
     firstPoint: firstPoint.finish(),
     origin: origin.finish(),
-    way: way.finish(),
-    lengthM: new Float32Array(way.length),
-    cost: new Int32Array(way.length),
+    way: wayOfChain,
+    lengthM,
+    cost: wayOfChain.map((index, chain) => {
+      const { cost } = ROLES[extract.ways[index]!.role];
+      return Math.max(1, Math.round(lengthM[chain]! * cost * COST_PER_M));
+    }),
   };
-  for (let chain = 0; chain < way.length; chain++) {
-    let lengthM = 0;
-    for (
-      let i = chains.firstPoint[chain]! + 1;
-      i < chains.firstPoint[chain + 1]!;
-      i++
-    ) {
-      lengthM += distanceM(coordAt(chains, i - 1), coordAt(chains, i));
-    }
-    const { cost } = ROLES[extract.ways[chains.way[chain]!]!.role];
-    chains.lengthM[chain] = lengthM;
-    chains.cost[chain] = Math.max(1, Math.round(lengthM * cost * COST_PER_M));
-  }
-  return chains;
 }

@@ -1,7 +1,8 @@
 import { UNITS_PER_DEGREE } from '../network.ts';
+import { visitElements } from '../osm/elements.ts';
 import { AREA_KINDS, type Way } from '../way.ts';
 import { GrowingArray } from './growing-array.ts';
-import { forEachElement } from './osm-elements.ts';
+
 import type { Progress } from './progress.ts';
 import {
   areaKind,
@@ -99,22 +100,23 @@ async function readWays(file: string, progress: Progress) {
   const areas = new LineCollector();
   const ways: Way[] = [];
   const wayIndexes = new Map<string, number>();
-  await forEachElement(
+  await visitElements(
     file,
-    { node: false, way: WAY_KEYS, relation: false },
-    element => {
-      if (element.type !== 'way' || !element.tags) return;
-      const { refs, tags } = element;
-      const way = walkableWay(tags);
-      if (way) {
-        const key = JSON.stringify(way);
-        if (!wayIndexes.has(key)) wayIndexes.set(key, ways.push(way) - 1);
-        paths.add(refs, wayIndexes.get(key)!);
-      }
-      const kind = areaKind(tags);
-      if (kind && refs.length > 3 && refs[0] === refs.at(-1)) {
-        areas.add(refs, AREA_KINDS.indexOf(kind));
-      }
+    {
+      keys: WAY_KEYS,
+      way(refs, tags) {
+        if (!tags) return;
+        const way = walkableWay(tags);
+        if (way) {
+          const key = JSON.stringify(way);
+          if (!wayIndexes.has(key)) wayIndexes.set(key, ways.push(way) - 1);
+          paths.add(refs, wayIndexes.get(key)!);
+        }
+        const kind = areaKind(tags);
+        if (kind && refs.length > 3 && refs[0] === refs.at(-1)) {
+          areas.add(refs, AREA_KINDS.indexOf(kind));
+        }
+      },
     },
     fraction => progress('reading ways', fraction),
   );
@@ -138,17 +140,17 @@ export async function readExtract(
   const { numbering, ...lines } = await readWays(file, progress);
   const coords = new Int32Array(numbering.count * 2);
   const states = new Uint8Array(numbering.count);
-  await forEachElement(
+  await visitElements(
     file,
-    { node: NODE_KEYS, way: false, relation: false },
-    element => {
-      if (element.type !== 'node') return;
-      const node = numbering.of(element.id);
-      if (node < 0) return;
-      coords[node * 2] = Math.round(element.lat * UNITS_PER_DEGREE);
-      coords[node * 2 + 1] = Math.round(element.lon * UNITS_PER_DEGREE);
-      states[node] =
-        element.tags && blocksWalking(element.tags) ? NODE.blocked : NODE.open;
+    {
+      keys: NODE_KEYS,
+      node(id, lat, lng, tags) {
+        const node = numbering.of(id);
+        if (node < 0) return;
+        coords[node * 2] = Math.round(lat * UNITS_PER_DEGREE);
+        coords[node * 2 + 1] = Math.round(lng * UNITS_PER_DEGREE);
+        states[node] = tags && blocksWalking(tags) ? NODE.blocked : NODE.open;
+      },
     },
     fraction => progress('reading nodes', fraction),
   );

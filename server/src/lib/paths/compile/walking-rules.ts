@@ -1,15 +1,14 @@
 import { userText } from '@route-crew/core/text/user-text';
+import type { Tags } from '../osm/elements.ts';
 import type { AreaKind, Role, Way } from '../way.ts';
 
-export type Tags = Partial<Record<string, string>>;
-
-/** The keys that the rules below read. The parser drops the rest. */
-export const NODE_KEYS = ['barrier', 'foot', 'access'];
+/** The keys that the rules below read. The reader drops the rest. */
+export const NODE_KEYS = new Set(['barrier', 'foot', 'access']);
 // prettier-ignore
-export const WAY_KEYS = [
+export const WAY_KEYS = new Set([
   'highway', 'foot', 'access', 'motorroad', 'area', 'service', 'footway', 'indoor', 'tunnel',
   'name', 'surface', 'tracktype', 'leisure', 'sport', 'natural', 'waterway', 'landuse',
-];
+]);
 
 const words = (list: string) => new Set<string | undefined>(list.split(' '));
 

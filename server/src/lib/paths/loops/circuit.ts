@@ -9,12 +9,12 @@ import {
   wayOf,
   type Network,
 } from '../network.ts';
+import type { Job } from '../job.ts';
 import type { Place } from '../routing/places.ts';
 import type { Route } from '../routing/route.ts';
 import type { Router } from '../routing/router.ts';
 import { ROLES } from '../way.ts';
 
-const WAYPOINTS = 3;
 const WAYPOINT_CHOICES = 12;
 const RUN_TWICE_PENALTY = 4;
 const OUTSIDE_PARK_PENALTY = 1.15;
@@ -91,17 +91,24 @@ function untangle(
   return kept;
 }
 
+interface Circle {
+  /** From the loop's start to the circle's centre. */
+  bearingRad: number;
+  radiusM: number;
+  waypoints: number;
+}
+
 /** A route from a place back to it, round a circle that lies in one direction from it. */
-export function routeCircuit(
+export async function routeCircuit(
   router: Router,
   start: Place,
-  bearingRad: number,
-  radiusM: number,
-): Route | null {
+  { bearingRad, radiusM, waypoints }: Circle,
+  job: Job,
+): Promise<Route | null> {
   const { network } = router;
   const stops = [start];
-  for (let i = 1; i <= WAYPOINTS; i++) {
-    const around = bearingRad + Math.PI + (2 * Math.PI * i) / (WAYPOINTS + 1);
+  for (let i = 1; i <= waypoints; i++) {
+    const around = bearingRad + Math.PI + (2 * Math.PI * i) / (waypoints + 1);
     const point = offsetBy(
       start.at,
       radiusM * (Math.sin(bearingRad) + Math.sin(around)),
@@ -123,14 +130,18 @@ export function routeCircuit(
     dislikeOf(network, chain) * (used.has(chain) ? RUN_TWICE_PENALTY : 1);
   const steps: number[] = [];
   for (const [i, from] of stops.entries()) {
+    if (job.due) await job.giveWay();
     const leg = router.route(from, stops[i + 1] ?? start, { penalty });
+    job.visits += router.lastVisits;
     if (!leg) return null;
     // Both legs hold the waypoint's chain: it is either run through once, or not entered.
     if (i > 0 && steps.at(-1) !== leg.steps[0]) steps.pop();
-    for (const step of leg.steps.slice(i > 0 ? 1 : 0)) {
-      steps.push(step);
-      used.add(chainOf(step));
-    }
+    for (const step of leg.steps.slice(i > 0 ? 1 : 0)) steps.push(step);
+    // The last stretch stays free to go back on: that spur is cut, where a way round the block would stay.
+    let free = steps.length;
+    for (let freeM = 0; free > 0 && freeM < radiusM / 2;)
+      freeM += network.chains.lengthM[chainOf(steps[--free]!)]!;
+    for (const step of steps.slice(0, free)) used.add(chainOf(step));
   }
   const kept = untangle(network, steps, radiusM * 2);
   return kept.length > 2 ? { from: start, to: start, steps: kept } : null;

@@ -3,7 +3,7 @@ import { pieceOf, wayOf, type Network } from '../network.ts';
 import { placesNear, type Place } from './places.ts';
 
 /** A tap reaches a path this far away. */
-export const REACH_M = 50;
+const REACH_M = 50;
 /** Most taps are this near a path, and a small box is searched much sooner. */
 const FIRST_REACH_M = 4;
 /** A connected piece shorter than this is a scrap: a courtyard, or a platform mapped by itself. */
@@ -17,11 +17,15 @@ const leadsSomewhere = (network: Network, { chain }: Place): boolean =>
  * Where a tap lands: on the nearest path, or on a scrap if there is nothing else.
  * It depends on the tap alone, so legs that are asked for one by one meet exactly.
  */
-export function anchorOf(network: Network, tap: LatLng): Place | undefined {
+export function anchorOf(
+  network: Network,
+  tap: LatLng,
+  reachM = REACH_M,
+): Place | undefined {
   const usable = (place: Place) => leadsSomewhere(network, place);
   const close = placesNear(network, tap, FIRST_REACH_M).find(usable);
   if (close) return close;
-  const places = placesNear(network, tap, REACH_M);
+  const places = placesNear(network, tap, reachM);
   return places.find(usable) ?? places[0];
 }
 

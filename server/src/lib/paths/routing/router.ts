@@ -4,7 +4,7 @@ import type { Place } from './places.ts';
 import type { Route } from './route.ts';
 
 /** A search that has looked at this many junctions gives up, so none holds the process for long. */
-export const MAX_VISITS = 150_000;
+const MAX_VISITS = 150_000;
 
 export interface SearchOptions {
   /** A factor of 1 or more on a chain's cost. */
@@ -25,8 +25,8 @@ const NO_LIMIT = 2 ** 30 - 1;
 /** A* over the chains, guided by landmarks. One search runs at a time, and none allocates by network size. */
 export class Router {
   readonly network: Network;
-  /** Junctions looked at by all searches so far: the measure of work. */
-  visits = 0;
+  /** The junctions that the last search looked at: the measure of work. */
+  lastVisits = 0;
   readonly #state: Int32Array;
   readonly #queue = new FlatQueue<number>();
   readonly #goalCosts = new Int32Array(LANDMARKS);
@@ -44,6 +44,7 @@ export class Router {
     { penalty, costLimit = NO_LIMIT }: SearchOptions = {},
   ): Route | null {
     const { network } = this;
+    this.lastVisits = 0;
     if (pieceOf(network, from.chain) !== pieceOf(network, to.chain))
       return null;
     const { origin, cost: chainCost } = network.chains;
@@ -101,7 +102,7 @@ export class Router {
         this.#reach(target, cost + stepCost, step);
       }
     }
-    this.visits += visits;
+    this.lastVisits = visits;
 
     if (lastStep >= 0) return { from, to, steps: this.#traceBack(lastStep) };
     if (directCost > best || from.chain !== to.chain) return null;

@@ -5,17 +5,15 @@ import { lengthM } from '@route-crew/core/geo/line';
 import type { LatLng } from '@route-crew/core/geo/point';
 import { invalid } from '../../errors.ts';
 import { pieceOf } from '../network.ts';
-import { Pacer } from '../pacer.ts';
+import { Job } from '../job.ts';
 import type { Leg, SnappedRoute } from '../types.ts';
 import { anchorOf, placesOnSharedPiece } from './anchor.ts';
 import type { Place } from './places.ts';
 import { extendAlong, extendTo, routeLengthM, type Route } from './route.ts';
-import { MAX_VISITS, type Router } from './router.ts';
+import { type Router } from './router.ts';
 
 /** As the crow flies. */
 const LONGEST_LEG_M = 50_000;
-/** Enough for the longest course, and about a second of work. */
-const MAX_VISITS_A_ROUTE = 20 * MAX_VISITS;
 
 interface Stop {
   tap: LatLng;
@@ -33,6 +31,7 @@ function routeLeg(
   router: Router,
   from: Stop,
   to: Stop,
+  job: Job,
 ): Route | NonNullable<Leg['reason']> {
   const { network } = router;
   if (!from.anchor || !to.anchor) {
@@ -47,7 +46,9 @@ function routeLeg(
       ? [from.anchor, to.anchor]
       : placesOnSharedPiece(network, from.tap, to.tap);
   if (!ends) return 'no_route';
-  return router.route(ends[0], ends[1]) ?? 'too_far';
+  const route = router.route(ends[0], ends[1]);
+  job.visits += router.lastVisits;
+  return route ?? 'too_far';
 }
 
 const tooLong = () =>
@@ -61,18 +62,18 @@ export async function snapTaps(
   taps: readonly LatLng[],
 ): Promise<Omit<SnappedRoute, 'elevations'>> {
   if (lengthM(taps) > COURSE_LIMITS.longestM) throw tooLong();
-  const pacer = new Pacer();
+  const job = new Job();
   let from = stopAt(router, taps[0]!);
   const polyline = [from.at];
   const legs: Leg[] = [];
   let totalM = 0;
-  let visits = 0;
+
   for (let i = 1; i < taps.length; i++) {
-    if (i > 1 && pacer.due) await pacer.giveWay();
+    if (i > 1 && job.due) await job.giveWay();
     const to = stopAt(router, taps[i]!);
-    const visitsBefore = router.visits;
-    const route = routeLeg(router, from, to);
-    visits += router.visits - visitsBefore;
+
+    const route = routeLeg(router, from, to, job);
+
     if (typeof route === 'string') {
       totalM += distanceM(from.at, to.at);
       legs.push({
@@ -95,7 +96,7 @@ export async function snapTaps(
     if (
       totalM > COURSE_LIMITS.longestM ||
       polyline.length > COURSE_LIMITS.points ||
-      visits > MAX_VISITS_A_ROUTE
+      job.spent
     ) {
       throw tooLong();
     }

@@ -7,6 +7,9 @@ import {
   wayOf,
   type Network,
 } from '../network.ts';
+import { Job } from '../job.ts';
+import { RecentlyUsed } from '../recently-used.ts';
+import type { Paths } from '../types.ts';
 import { AREA_KINDS, ROLES } from '../way.ts';
 import { clipRing, Frame } from './frame.ts';
 import { encodeTile, type Feature, type TileLine } from './vector-tile.ts';
@@ -17,6 +20,8 @@ export const MAX_ZOOM = 15;
 /** A tile of more chains than this is drawn as at a lower zoom. */
 const MAX_CHAINS = 40_000;
 const MAX_AREAS = 2000;
+const CACHED_TILES = 200;
+const CACHED_MAX_ZOOM = 13;
 const NAMES_MIN_ZOOM = 13;
 /** An area narrower than this share of the tile is a speck. */
 const SPECK = 1 / 256;
@@ -41,7 +46,11 @@ function chainsIn(network: Network, { zoom, box }: Frame): number[] {
 }
 
 /** One feature for each kind and name, its chains joined end to end so that a label has room. */
-function pathFeatures(network: Network, frame: Frame): Feature[] {
+async function pathFeatures(
+  network: Network,
+  frame: Frame,
+  job: Job,
+): Promise<Feature[]> {
   const { chains } = network;
   const grain = grainAt(frame.zoom);
   const waiting = new Set(chainsIn(network, frame));
@@ -55,6 +64,7 @@ function pathFeatures(network: Network, frame: Frame): Feature[] {
   };
 
   for (const seed of waiting) {
+    if (job.due) await job.giveWay();
     waiting.delete(seed);
     const properties = propertiesOf(seed);
     const continues = (step: number) => {
@@ -140,20 +150,25 @@ function areaFeatures({ areas }: Network, frame: Frame): Feature[] {
     });
 }
 
-export function drawTile(
-  network: Network,
-  zoom: number,
-  x: number,
-  y: number,
-): Uint8Array | null {
-  if (zoom < MIN_ZOOM || zoom > MAX_ZOOM) return null;
-  const frame = new Frame(zoom, x, y);
+async function drawTile(network: Network, frame: Frame) {
+  const features = await pathFeatures(network, frame, new Job());
   return encodeTile([
     {
       name: 'areas',
       geometry: 'polygon',
       features: areaFeatures(network, frame),
     },
-    { name: 'paths', geometry: 'line', features: pathFeatures(network, frame) },
+    { name: 'paths', geometry: 'line', features },
   ]);
+}
+
+/** Draws tiles on demand. The wide ones cost most and are asked for most, so they are kept. */
+export function tileSource(network: Network): Paths['tile'] {
+  const wideTiles = new RecentlyUsed<ReturnType<Paths['tile']>>(CACHED_TILES);
+  return (zoom, x, y) => {
+    const draw = () => drawTile(network, new Frame(zoom, x, y));
+    return zoom > CACHED_MAX_ZOOM
+      ? draw()
+      : wideTiles.get(`${zoom}/${x}/${y}`, draw);
+  };
 }

@@ -1,3 +1,4 @@
+import { TURN_DEG } from '@route-crew/core/course/find-turns';
 import type { Turn } from '@route-crew/core/course/turn';
 import { bearingDeg, distanceM } from '@route-crew/core/geo/distance';
 import {
@@ -17,10 +18,13 @@ import {
 import { ROLES } from '../way.ts';
 import type { Passage } from './match-line.ts';
 
-/** What a runner takes in at a glance. Bearings are taken over it. */
-const SIGHT_M = 22;
+/** Bearings are taken over two distances: at the nearer alone, a jog across a street looks like a fork. */
+const NEAR_M = 22;
+const FAR_M = 50;
 /** A branch is followed this far to see where it leads. */
-const FOLLOW_M = 120;
+const FOLLOW_M = 200;
+/** One that keeps this close to the course's bearing does not part from it here. */
+const PARTING_DEG = 8;
 /** One that gets no farther than this from the course is a sidewalk or a second carriageway. */
 const ASTRAY_M = 30;
 /** A dead end shorter than this is seen to be one. */
@@ -55,8 +59,11 @@ function walk(
   return measureLine(points);
 }
 
-const headingOf = (line: MeasuredLine) =>
-  bearingDeg(line.points[0]!, pointAt(line, SIGHT_M));
+const endOf = ({ chains }: Network, step: number) =>
+  chains.origin[reversed(step)]!;
+
+const headingOf = (line: MeasuredLine, overM = NEAR_M) =>
+  bearingDeg(line.points[0]!, pointAt(line, overM));
 
 /** Where a runner who keeps straight on goes after a step. */
 function straightestAfter(network: Network, step: number): number | undefined {
@@ -122,7 +129,7 @@ export function forkAt(
   const behind = walk(
     network,
     reversed(passage.arriving),
-    SIGHT_M,
+    FAR_M,
     (step, count) => {
       const earlier = passages[i - count];
       return earlier?.leaving === reversed(step)
@@ -130,40 +137,61 @@ export function forkAt(
         : undefined;
     },
   );
+  const onCourse = new Set<number>();
   const course = walk(
     network,
     passage.leaving,
     FOLLOW_M * 1.5,
     (step, count) => {
+      onCourse.add(endOf(network, step));
       const later = passages[i + count];
       return later?.arriving === step
         ? later.leaving
         : straightestAfter(network, step);
     },
   );
-  const bendOf = (line: MeasuredLine) =>
-    wrapDegrees(headingOf(line) - headingOf(behind) - 180);
-  const angleDeg = bendOf(course);
+  const bendOf = (line: MeasuredLine, overM: number) =>
+    wrapDegrees(headingOf(line, overM) - headingOf(behind, overM) - 180);
+  const angleDeg = bendOf(course, NEAR_M);
+  const farDeg = bendOf(course, FAR_M);
 
   const rivalsDeg = branches.flatMap(step => {
-    const limitDeg = Math.min(
-      AHEAD_DEG,
-      Math.abs(angleDeg) + toleranceDeg(network, passage, step),
-    );
-    if (limitDeg < 0) return [];
+    const tolerance = toleranceDeg(network, passage, step);
+    const tempts = (branchDeg: number, courseDeg: number) =>
+      Math.abs(branchDeg) <=
+      Math.min(AHEAD_DEG, Math.abs(courseDeg) + tolerance);
+    if (!tempts(0, angleDeg)) return [];
+    // A branch that meets the course again has done no harm from there on.
     const follow = (lengthM: number) =>
-      walk(network, step, lengthM, last => straightestAfter(network, last));
-    const rivalDeg = bendOf(follow(SIGHT_M));
-    return Math.abs(rivalDeg) <= limitDeg &&
-      leadsAstray(follow(FOLLOW_M), course)
-      ? [rivalDeg]
-      : [];
+      walk(network, step, lengthM, last =>
+        onCourse.has(endOf(network, last))
+          ? undefined
+          : straightestAfter(network, last),
+      );
+    const inSight = follow(FAR_M);
+    const rivalDeg = bendOf(inSight, FAR_M);
+    const nearDeg = bendOf(inSight, NEAR_M);
+    const misleads =
+      tempts(nearDeg, angleDeg) &&
+      (nearDeg - angleDeg) * (rivalDeg - farDeg) >= 0 &&
+      tempts(rivalDeg, farDeg) &&
+      Math.abs(rivalDeg - farDeg) >= PARTING_DEG &&
+      leadsAstray(follow(FOLLOW_M), course);
+    return misleads ? [rivalDeg] : [];
   });
   if (rivalsDeg.length === 0) return null;
-  const direction = rivalsDeg.every(rivalDeg => rivalDeg > angleDeg)
+  const direction = rivalsDeg.every(rivalDeg => rivalDeg > farDeg)
     ? 'left'
-    : rivalsDeg.every(rivalDeg => rivalDeg < angleDeg)
+    : rivalsDeg.every(rivalDeg => rivalDeg < farDeg)
       ? 'right'
       : 'straight';
-  return { atM: passage.atM, direction, angleDeg };
+  // A sharp angle that eases farther on is a kink in the paths, not a turn.
+  return {
+    atM: passage.atM,
+    direction,
+    angleDeg:
+      Math.abs(farDeg) < Math.abs(angleDeg) && Math.abs(angleDeg) > TURN_DEG
+        ? farDeg
+        : angleDeg,
+  };
 }

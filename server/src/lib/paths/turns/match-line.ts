@@ -1,6 +1,6 @@
 import { pointAt, type MeasuredLine } from '@route-crew/core/geo/line';
 import { COST_PER_M, reversed } from '../network.ts';
-import type { Pacer } from '../pacer.ts';
+import type { Job } from '../job.ts';
 import { placesNear, type Place } from '../routing/places.ts';
 import { routeLengthM, stepLengthM, type Route } from '../routing/route.ts';
 import type { Router } from '../routing/router.ts';
@@ -101,14 +101,14 @@ function addPassage(passages: Passage[], passage: Passage): void {
 export async function matchLine(
   router: Router,
   line: MeasuredLine,
-  pacer: Pacer,
+  job: Job,
 ): Promise<Match> {
   const { network } = router;
   const gaps = Math.max(1, Math.ceil(line.lengthM / SPACING_M));
   const spacingM = line.lengthM / gaps;
   let states: State[] = [];
   for (let sample = 0; sample <= gaps; sample++) {
-    if (pacer.due) await pacer.giveWay();
+    if (job.due) await job.giveWay();
     const places = placesNear(
       network,
       pointAt(line, sample * spacingM),

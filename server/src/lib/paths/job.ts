@@ -1,0 +1,25 @@
+import { setImmediate } from 'node:timers/promises';
+
+const SLICE_MS = 8;
+/** Enough for the longest course, and about a second of work. */
+const MAX_VISITS = 3_000_000;
+
+/** One request's work. It is bounded, and cut into slices between which other requests are served. */
+export class Job {
+  /** The junctions that its searches have looked at. */
+  visits = 0;
+  #sliceStart = performance.now();
+
+  get spent(): boolean {
+    return this.visits > MAX_VISITS;
+  }
+
+  get due(): boolean {
+    return performance.now() - this.#sliceStart > SLICE_MS;
+  }
+
+  async giveWay(): Promise<void> {
+    await setImmediate();
+    this.#sliceStart = performance.now();
+  }
+}

@@ -1,0 +1,233 @@
+import { findTurns } from '@route-crew/core/course/find-turns';
+import { offsetBy } from '@route-crew/core/geo/distance';
+import { measureLine, pointAt } from '@route-crew/core/geo/line';
+import { toLatLng } from '@route-crew/core/geo/point';
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { loadPaths } from '../index.ts';
+import {
+  at,
+  FOOTWAY,
+  seededRandom,
+  silent,
+  sketchPaths,
+} from '../testing/sketch.ts';
+
+const street = name => ({ highway: 'residential', name });
+/** 300 m from the origin, so many degrees right of north. */
+const towards = degrees => [
+  300 * Math.sin((degrees * Math.PI) / 180),
+  300 * Math.cos((degrees * Math.PI) / 180),
+];
+const SOUTH = [0, -300];
+const line = (...spots) => spots.map(spot => at(...spot));
+
+/** The turns of a course that comes from the south and takes the first branch. */
+async function turnsAt(arriving, ...branches) {
+  const paths = await sketchPaths(
+    [arriving, SOUTH, [0, 0]],
+    ...branches.map(([tags, ...spots]) => [tags, [0, 0], ...spots]),
+  );
+  return (await paths.describe(line(SOUTH, [0, 0], ...branches[0].slice(1))))
+    .turns;
+}
+
+/** A line as a watch records it: a point every 3 m, drifting to either side. */
+function recorded(points, seed) {
+  const random = seededRandom(seed);
+  const measured = measureLine(points);
+  const drift = [0, 0];
+  return Array.from({ length: Math.floor(measured.lengthM / 3) }, (_, i) => {
+    for (const axis of [0, 1])
+      drift[axis] = drift[axis] * 0.97 + (random() - 0.5) * 2;
+    return offsetBy(pointAt(measured, i * 3), drift[0] + 4, drift[1]);
+  });
+}
+
+describe('a fork is a turn', () => {
+  test.each([
+    [-15, [15], 'left'],
+    [30, [-30], 'right'],
+    [25, [0], 'right'],
+    [-6, [6], 'left'],
+    [0, [15], 'left'],
+    [0, [-18, 18], 'straight'],
+  ])('going %i° with branches at %j: %s', async (ours, others, direction) => {
+    const turns = await turnsAt(
+      FOOTWAY,
+      ...[ours, ...others].map(degrees => [FOOTWAY, towards(degrees)]),
+    );
+    expect(turns).toMatchObject([
+      { index: 1, distFromStartM: 300, direction, angleDeg: ours },
+    ]);
+  });
+
+  test('where the course leaves a street for a path', async () => {
+    const turns = await turnsAt(
+      street('High Street'),
+      [{ ...FOOTWAY, name: '한강 산책로' }, towards(20)],
+      [street('High Street'), towards(0)],
+    );
+    expect(turns).toMatchObject([
+      { direction: 'right', street: '한강 산책로' },
+    ]);
+  });
+
+  test('both ways of an out and back', async () => {
+    const paths = await sketchPaths(
+      [FOOTWAY, towards(165), [0, 0], towards(-15)],
+      [FOOTWAY, towards(180), [0, 0], towards(0)],
+    );
+    const { turns } = await paths.describe(
+      line(towards(180), [0, 0], towards(-15), [0, 0], towards(180)),
+    );
+    expect(turns.map(turn => [turn.distFromStartM, turn.direction])).toEqual([
+      [300, 'left'],
+      [600, 'straight'],
+      [900, 'right'],
+    ]);
+  });
+
+  test.each([1, 2, 3, 4, 5])(
+    'on a recording beside the path, which is not moved (%i)',
+    async seed => {
+      const paths = await sketchPaths(
+        [FOOTWAY, SOUTH, [0, 0], towards(-15)],
+        [FOOTWAY, [0, 0], towards(15)],
+      );
+      const polyline = recorded(line(SOUTH, [0, 0], towards(-15)), seed);
+      const { turns } = await paths.describe(polyline);
+      expect(turns).toMatchObject([{ direction: 'left' }]);
+      const [{ index, lat, lng }] = turns;
+      expect([lat, lng]).toEqual(polyline[index]);
+      expect(Math.abs(index * 3 - 300)).toBeLessThan(15);
+    },
+  );
+});
+
+describe('the voice stays quiet', () => {
+  test.each([
+    [
+      'at a crossroads',
+      [street('B'), towards(90)],
+      [street('B'), towards(-90)],
+    ],
+    [
+      'at a side street that leaves at a clear angle',
+      [street('B'), towards(40)],
+    ],
+    [
+      'at a driveway',
+      [{ highway: 'service', service: 'driveway' }, towards(10)],
+    ],
+    ['at a path off the street', [FOOTWAY, towards(15)]],
+    ['at a short dead end', [street('B'), [8, 35]]],
+    [
+      'where the street splits into two carriageways',
+      [street('A'), [10, 40], [10, 300]],
+    ],
+  ])('%s', async (_, ...branches) => {
+    expect(
+      await turnsAt(street('A'), [street('A'), towards(0)], ...branches),
+    ).toEqual([]);
+  });
+
+  test('on a gentle bend with no branch', async () => {
+    expect(await turnsAt(street('A'), [street('B'), towards(35)])).toEqual([]);
+  });
+
+  test('on a path that jogs across a street', async () => {
+    const paths = await sketchPaths(
+      [FOOTWAY, SOUTH, [0, 0]],
+      [street('A'), [-300, 0], [0, 0], [8, 0], [300, 0]],
+      [FOOTWAY, [8, 0], [8, 300]],
+    );
+    expect(
+      (await paths.describe(line(SOUTH, [0, 0], [8, 0], [8, 300]))).turns,
+    ).toEqual([]);
+  });
+});
+
+describe('a corner', () => {
+  test('at a junction is one turn, onto the street by name', async () => {
+    const turns = await turnsAt(
+      street('A'),
+      [street('B'), towards(90)],
+      [street('A'), towards(0)],
+    );
+    expect(turns).toMatchObject([
+      { direction: 'right', angleDeg: 90, street: 'B' },
+    ]);
+  });
+
+  test('onto a sidewalk names its street', async () => {
+    const paths = await sketchPaths(
+      [FOOTWAY, SOUTH, [0, 0], [300, 0]],
+      [street('B'), [-300, 8], [300, 8]],
+    );
+    expect(
+      (await paths.describe(line(SOUTH, [0, 0], [300, 0]))).turns,
+    ).toMatchObject([{ street: 'B' }]);
+  });
+
+  test.each([
+    ['within one street', street('A')],
+    ['onto a name that cannot be stored', street('B\u0000')],
+  ])('%s has no name', async (_, tags) => {
+    const turns = await turnsAt(street('A'), [tags, towards(90)]);
+    expect(turns.map(turn => turn.street)).toEqual([undefined]);
+  });
+});
+
+test.each([
+  ['paved', FOOTWAY, { highway: 'path', surface: 'asphalt' }],
+  ['trail', { highway: 'path' }, { ...FOOTWAY, surface: 'gravel' }],
+  [
+    'track',
+    { leisure: 'track', sport: 'running' },
+    { ...FOOTWAY, surface: 'tartan' },
+  ],
+  ['mixed', FOOTWAY, { highway: 'track' }],
+])('the surface is %s', async (surface, first, second) => {
+  const paths = await sketchPaths(
+    [first, SOUTH, [0, 0]],
+    [second, [0, 0], [0, 300]],
+  );
+  expect((await paths.describe(line(SOUTH, [0, 300]))).surface).toBe(surface);
+});
+
+test('off the paths, only the shape speaks', async () => {
+  const paths = await sketchPaths([street('A'), SOUTH, [0, 0]]);
+  const polyline = line([100, -300], [100, 0], [400, 0]);
+  expect(await paths.describe(polyline)).toEqual({
+    turns: findTurns(polyline),
+    surface: null,
+    elevations: null,
+  });
+});
+
+test('any scribble over the city keeps its corners, and its turns are in order', async () => {
+  const city = await loadPaths({}, silent);
+  const metres = fc.integer({ min: -600, max: 600 });
+  const scribble = fc.array(
+    fc
+      .tuple(metres, metres)
+      .map(spot => offsetBy(toLatLng(city.coverage.centre), ...spot)),
+    { minLength: 2, maxLength: 5 },
+  );
+  await fc.assert(
+    fc.asyncProperty(scribble, fc.boolean(), async (taps, snapped) => {
+      const polyline = snapped ? (await city.snap(taps)).polyline : taps;
+      const { turns } = await city.describe(polyline);
+      expect(turns).toEqual(
+        expect.arrayContaining(
+          findTurns(polyline).map(turn => expect.objectContaining(turn)),
+        ),
+      );
+      for (const key of ['distFromStartM', 'index']) {
+        const values = turns.map(turn => turn[key]);
+        expect(values).toEqual(values.toSorted((a, b) => a - b));
+      }
+    }),
+  );
+});
