@@ -56,8 +56,8 @@ export async function loadPaths(
       const loops = await findLoops(router, start, distanceM);
       return Promise.all(loops.map(loop => withHeights(loop, loop.polyline)));
     },
-    describe: async polyline =>
-      withHeights(await describeLine(router, polyline), polyline),
+    describe: async (polyline, corners) =>
+      withHeights(await describeLine(router, polyline, corners), polyline),
     tile: tileSource(network),
   };
 }

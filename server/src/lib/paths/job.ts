@@ -18,7 +18,15 @@ export class Job {
     return performance.now() - this.#sliceStart > SLICE_MS;
   }
 
-  async giveWay(): Promise<void> {
+  /** Runs a generator to its result, giving way where it yields. */
+async finish<Result>(steps: Generator<void, Result>): Promise<Result> {
+for (let step = steps.next(); ; step = steps.next()) {
+if (step.done) return step.value;
+if (this.due) await this.giveWay();
+}
+}
+
+async giveWay(): Promise<void> {
     await setImmediate();
     this.#sliceStart = performance.now();
   }

@@ -1,5 +1,5 @@
 import { SURFACES } from '@route-crew/core/course/course';
-import { turnSchema } from '@route-crew/core/course/turn';
+import { turnSchema, type Turn } from '@route-crew/core/course/turn';
 import { boundsSchema } from '@route-crew/core/geo/bounds';
 import {
   latLngSchema,
@@ -60,8 +60,8 @@ export interface Paths {
   snap(taps: readonly LatLng[]): Promise<SnappedRoute>;
   /** Up to three different loops, best first; none when no path is near the start. */
   loops(start: LatLng, distanceM: number): Promise<Loop[]>;
-  /** The turns, forks, surface and heights of a drawn or recorded line. */
-  describe(polyline: readonly LatLng[]): Promise<LineDescription>;
+  /** The turns, forks, surface and heights of a drawn or recorded line. `corners` is its `findTurns`, if at hand. */
+describe(polyline: readonly LatLng[], corners?: Turn[]): Promise<LineDescription>;
   /** A Mapbox vector tile, or null where there is nothing to draw. */
   tile(z: number, x: number, y: number): Promise<Uint8Array | null>;
 }

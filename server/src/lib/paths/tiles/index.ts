@@ -165,7 +165,8 @@ async function drawTile(network: Network, frame: Frame) {
 /** Draws tiles on demand. The wide ones cost most and are asked for most, so they are kept. */
 export function tileSource(network: Network): Paths['tile'] {
   const wideTiles = new RecentlyUsed<ReturnType<Paths['tile']>>(CACHED_TILES);
-  return (zoom, x, y) => {
+  return async (zoom, x, y) => {
+if (zoom < MIN_ZOOM || zoom > MAX_ZOOM) return null;
     const draw = () => drawTile(network, new Frame(zoom, x, y));
     return zoom > CACHED_MAX_ZOOM
       ? draw()

@@ -34,6 +34,9 @@ const AHEAD_DEG = 60;
 /** A branch tempts unless it is this much less straight than the course. */
 const CLEARLY_STRAIGHTER_DEG = 20;
 
+/** The line is on the path if its bearing is this near the path's. */
+const FOLLOWS_DEG = 15;
+
 export interface Fork {
   atM: number;
   direction: Turn['direction'];
@@ -78,6 +81,13 @@ function straightestAfter(network: Network, step: number): number | undefined {
   return steps[bends.indexOf(Math.min(...bends))];
 }
 
+/** Whether the line, from `atM` forwards or backwards, goes where a path does, rather than across it. */
+function follows(line: MeasuredLine, atM: number, sign: 1 | -1, path: MeasuredLine): boolean {
+const overM = Math.min(FAR_M, path.lengthM);
+const lineDeg = bearingDeg(pointAt(line, atM), pointAt(line, atM + sign * overM));
+return Math.abs(wrapDegrees(lineDeg - headingOf(path, overM))) <= FOLLOWS_DEG;
+}
+
 function leadsAstray(branch: MeasuredLine, course: MeasuredLine): boolean {
   if (branch.lengthM < STUB_M) return false;
   const onCourse = [];
@@ -116,8 +126,7 @@ function toleranceDeg(
 }
 
 /** The fork at passage `i`, if another branch there looks like the way ahead and leads elsewhere. */
-export function forkAt(
-  network: Network,
+export function forkAt(network: Network, line: MeasuredLine,
   passages: readonly Passage[],
   i: number,
 ): Fork | null {
@@ -150,8 +159,9 @@ export function forkAt(
         : straightestAfter(network, step);
     },
   );
-  const bendOf = (line: MeasuredLine, overM: number) =>
-    wrapDegrees(headingOf(line, overM) - headingOf(behind, overM) - 180);
+  if (!follows(line, passage.atM, -1, behind) || !follows(line, passage.atM, 1, course)) return null;
+
+const bendOf = (path: MeasuredLine, overM: number) => wrapDegrees(headingOf(path, overM) - headingOf(behind, overM) - 180);
   const angleDeg = bendOf(course, NEAR_M);
   const farDeg = bendOf(course, FAR_M);
 

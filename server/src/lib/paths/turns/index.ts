@@ -1,5 +1,5 @@
 import { COURSE_LIMITS, type Surface } from '@route-crew/core/course/course';
-import { findTurns } from '@route-crew/core/course/find-turns';
+import { searchTurns } from '@route-crew/core/course/find-turns';
 import type { Turn } from '@route-crew/core/course/turn';
 import {
   measureLine,
@@ -26,15 +26,11 @@ const SAME_POINT_M = 8;
 /** The share of a line that gives it its surface. */
 const MOSTLY = 0.75;
 
-function toTurn(line: MeasuredLine, { atM, direction, angleDeg }: Fork): Turn {
-  const { alongM } = line;
-  const before = segmentAt(line, atM);
-  const index =
-    atM - alongM[before]! <= alongM[before + 1]! - atM ? before : before + 1;
-  const turnM =
-    Math.abs(alongM[index]! - atM) <= SAME_POINT_M ? alongM[index]! : atM;
-  return {
-    index,
+function toTurn(line: MeasuredLine, { atM, direction, angleDeg }: Fork): Omit<Turn, 'index'> {
+const before = segmentAt(line, atM);
+const [nearestM] = line.alongM.slice(before, before + 2).sort((a, b) => Math.abs(a - atM) - Math.abs(b - atM));
+const turnM = Math.abs(nearestM! - atM) <= SAME_POINT_M ? nearestM! : atM;
+return {
     ...toPoint(pointAt(line, turnM)),
     direction,
     distFromStartM: Math.round(turnM),
@@ -47,9 +43,8 @@ async function withForks(
   line: MeasuredLine,
   corners: Turn[],
   { passages }: Match,
-  job: Job,
-): Promise<Turn[]> {
-  const turns: Turn[] = [];
+  job: Job): Promise<Turn[]> {
+const turns: Omit<Turn, 'index'>[] = [];
   let next = 0;
   let lastForkM = -Infinity;
   for (const [i, { atM }] of passages.entries()) {
@@ -60,12 +55,12 @@ async function withForks(
     if (atM - behindM < QUIET_M || aheadM - atM < QUIET_M) continue;
     if (atM - lastForkM < FORKS_APART_M) continue;
     if (job.due) await job.giveWay();
-    const fork = forkAt(network, passages, i);
+    const fork = forkAt(network, line, passages, i);
     if (!fork) continue;
     turns.push(toTurn(line, fork));
     lastForkM = atM;
   }
-  return turns.concat(corners.slice(next));
+  return turns.concat(corners.slice(next)).map((turn, index) => ({ ...turn, index }));
 }
 
 function surfaceOf(network: Network, { chains }: Match): Surface | null {
@@ -83,12 +78,11 @@ function surfaceOf(network: Network, { chains }: Match): Surface | null {
 /** The corners of a line, with what only the paths know: forks, street names and the surface. */
 export async function describeLine(
   router: Router,
-  polyline: readonly LatLng[],
-): Promise<Omit<LineDescription, 'elevations'>> {
+  polyline: readonly LatLng[], knownCorners?: Turn[]): Promise<Omit<LineDescription, 'elevations'>> {
   const { network } = router;
   const job = new Job();
   const line = measureLine(polyline);
-  const corners = findTurns(polyline);
+  const corners = knownCorners ?? (await job.finish(searchTurns(polyline)));
   if (line.lengthM === 0 || Math.round(line.lengthM) > COURSE_LIMITS.longestM) {
     return { turns: corners, surface: null };
   }

@@ -1,4 +1,4 @@
-import { pointAt, type MeasuredLine } from '@route-crew/core/geo/line';
+import { pointAt, segmentAt, type MeasuredLine } from '@route-crew/core/geo/line';
 import { COST_PER_M, reversed } from '../network.ts';
 import type { Job } from '../job.ts';
 import { placesNear, type Place } from '../routing/places.ts';
@@ -8,6 +8,9 @@ import type { Router } from '../routing/router.ts';
 const SPACING_M = 15;
 /** A recording strays this far from the path that it was made on. */
 const STRAY_M = 25;
+/** A segment this long was drawn, not recorded. Unless it was drawn on a path, it only crosses them. */
+const RULED_M = 60;
+const RULED_STRAY_M = 6;
 const CANDIDATES = 6;
 
 // Costs are negative logarithms of likelihood, roughly.
@@ -109,11 +112,10 @@ export async function matchLine(
   let states: State[] = [];
   for (let sample = 0; sample <= gaps; sample++) {
     if (job.due) await job.giveWay();
-    const places = placesNear(
-      network,
-      pointAt(line, sample * spacingM),
-      STRAY_M,
-    );
+    const atM = sample * spacingM;
+const segment = segmentAt(line, atM);
+const ruled = line.alongM[segment + 1]! - line.alongM[segment]! > RULED_M;
+const places = placesNear(network, pointAt(line, atM), ruled ? RULED_STRAY_M : STRAY_M);
     states = [...places.slice(0, CANDIDATES), null]
       .map(place => bestWayTo(router, place, states, spacingM))
       .sort((a, b) => a.cost - b.cost);
