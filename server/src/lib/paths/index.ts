@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { toPoint, type LatLng } from '@route-crew/core/geo/point';
 import type { Logger } from '../logger.ts';
 import { openElevation } from '../elevation/index.ts';
+import { projectFile } from '../project-files.ts';
 import { loadNetwork } from './load-network.ts';
 import { findLoops } from './loops/index.ts';
 import { Router } from './routing/router.ts';
@@ -12,10 +13,7 @@ import type { Paths } from './types.ts';
 
 export type { Paths };
 
-export const BUNDLED_FILE = join(
-  import.meta.dirname,
-  '../../../assets/gothenburg.osm.pbf',
-);
+export const BUNDLED_FILE = projectFile('server/assets/gothenburg.osm.pbf');
 
 interface PathSettings {
   pathsFile?: string;

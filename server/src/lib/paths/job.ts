@@ -19,14 +19,14 @@ export class Job {
   }
 
   /** Runs a generator to its result, giving way where it yields. */
-async finish<Result>(steps: Generator<void, Result>): Promise<Result> {
-for (let step = steps.next(); ; step = steps.next()) {
-if (step.done) return step.value;
-if (this.due) await this.giveWay();
-}
-}
+  async finish<Result>(steps: Generator<void, Result>): Promise<Result> {
+    for (let step = steps.next(); ; step = steps.next()) {
+      if (step.done) return step.value;
+      if (this.due) await this.giveWay();
+    }
+  }
 
-async giveWay(): Promise<void> {
+  async giveWay(): Promise<void> {
     await setImmediate();
     this.#sliceStart = performance.now();
   }

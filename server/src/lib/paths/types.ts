@@ -61,7 +61,10 @@ export interface Paths {
   /** Up to three different loops, best first; none when no path is near the start. */
   loops(start: LatLng, distanceM: number): Promise<Loop[]>;
   /** The turns, forks, surface and heights of a drawn or recorded line. `corners` is its `findTurns`, if at hand. */
-describe(polyline: readonly LatLng[], corners?: Turn[]): Promise<LineDescription>;
+  describe(
+    polyline: readonly LatLng[],
+    corners?: Turn[],
+  ): Promise<LineDescription>;
   /** A Mapbox vector tile, or null where there is nothing to draw. */
   tile(z: number, x: number, y: number): Promise<Uint8Array | null>;
 }

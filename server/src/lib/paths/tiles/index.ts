@@ -166,7 +166,7 @@ async function drawTile(network: Network, frame: Frame) {
 export function tileSource(network: Network): Paths['tile'] {
   const wideTiles = new RecentlyUsed<ReturnType<Paths['tile']>>(CACHED_TILES);
   return async (zoom, x, y) => {
-if (zoom < MIN_ZOOM || zoom > MAX_ZOOM) return null;
+    if (zoom < MIN_ZOOM || zoom > MAX_ZOOM) return null;
     const draw = () => drawTile(network, new Frame(zoom, x, y));
     return zoom > CACHED_MAX_ZOOM
       ? draw()

@@ -99,7 +99,9 @@ describe('a fork is a turn', () => {
       const polyline = recorded(line(SOUTH, [0, 0], towards(-15)), seed);
       const { turns } = await paths.describe(polyline);
       expect(turns).toMatchObject([{ direction: 'left' }]);
-      const index = polyline.findIndex(([lat, lng]) => lat === turns[0].lat && lng === turns[0].lng);
+      const index = polyline.findIndex(
+        ([lat, lng]) => lat === turns[0].lat && lng === turns[0].lng,
+      );
       expect(Math.abs(index * 3 - 300)).toBeLessThan(15);
     },
   );
@@ -207,9 +209,15 @@ test('off the paths, only the shape speaks', async () => {
 });
 
 test('a square ruled across the city has its three corners and no fork', async () => {
-const square = [[400, 0], [901, 0], [901, 501], [400, 501], [400, 0]].map(spot => offsetBy([57.7, 11.97], ...spot));
-const { turns } = await city.describe(square);
-expect(turns.map(turn => turn.angleDeg)).toEqual([-90, -90, -90]);
+  const square = [
+    [400, 0],
+    [901, 0],
+    [901, 501],
+    [400, 501],
+    [400, 0],
+  ].map(spot => offsetBy([57.7, 11.97], ...spot));
+  const { turns } = await city.describe(square);
+  expect(turns.map(turn => turn.angleDeg)).toEqual([-90, -90, -90]);
 });
 
 test('any scribble over the city keeps its corners, and its turns are in order', async () => {
@@ -226,12 +234,14 @@ test('any scribble over the city keeps its corners, and its turns are in order',
       const { turns } = await city.describe(polyline);
       expect(turns).toEqual(
         expect.arrayContaining(
-          findTurns(polyline).map(turn => expect.objectContaining({ ...turn, index: expect.any(Number) })),
+          findTurns(polyline).map(turn =>
+            expect.objectContaining({ ...turn, index: expect.any(Number) }),
+          ),
         ),
       );
       const distances = turns.map(turn => turn.distFromStartM);
-expect(distances).toEqual(distances.toSorted((a, b) => a - b));
-expect(turns.map(turn => turn.index)).toEqual([...turns.keys()]);
+      expect(distances).toEqual(distances.toSorted((a, b) => a - b));
+      expect(turns.map(turn => turn.index)).toEqual([...turns.keys()]);
     }),
   );
 });

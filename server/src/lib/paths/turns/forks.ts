@@ -82,10 +82,18 @@ function straightestAfter(network: Network, step: number): number | undefined {
 }
 
 /** Whether the line, from `atM` forwards or backwards, goes where a path does, rather than across it. */
-function follows(line: MeasuredLine, atM: number, sign: 1 | -1, path: MeasuredLine): boolean {
-const overM = Math.min(FAR_M, path.lengthM);
-const lineDeg = bearingDeg(pointAt(line, atM), pointAt(line, atM + sign * overM));
-return Math.abs(wrapDegrees(lineDeg - headingOf(path, overM))) <= FOLLOWS_DEG;
+function follows(
+  line: MeasuredLine,
+  atM: number,
+  sign: 1 | -1,
+  path: MeasuredLine,
+): boolean {
+  const overM = Math.min(FAR_M, path.lengthM);
+  const lineDeg = bearingDeg(
+    pointAt(line, atM),
+    pointAt(line, atM + sign * overM),
+  );
+  return Math.abs(wrapDegrees(lineDeg - headingOf(path, overM))) <= FOLLOWS_DEG;
 }
 
 function leadsAstray(branch: MeasuredLine, course: MeasuredLine): boolean {
@@ -126,7 +134,9 @@ function toleranceDeg(
 }
 
 /** The fork at passage `i`, if another branch there looks like the way ahead and leads elsewhere. */
-export function forkAt(network: Network, line: MeasuredLine,
+export function forkAt(
+  network: Network,
+  line: MeasuredLine,
   passages: readonly Passage[],
   i: number,
 ): Fork | null {
@@ -159,9 +169,14 @@ export function forkAt(network: Network, line: MeasuredLine,
         : straightestAfter(network, step);
     },
   );
-  if (!follows(line, passage.atM, -1, behind) || !follows(line, passage.atM, 1, course)) return null;
+  if (
+    !follows(line, passage.atM, -1, behind) ||
+    !follows(line, passage.atM, 1, course)
+  )
+    return null;
 
-const bendOf = (path: MeasuredLine, overM: number) => wrapDegrees(headingOf(path, overM) - headingOf(behind, overM) - 180);
+  const bendOf = (path: MeasuredLine, overM: number) =>
+    wrapDegrees(headingOf(path, overM) - headingOf(behind, overM) - 180);
   const angleDeg = bendOf(course, NEAR_M);
   const farDeg = bendOf(course, FAR_M);
 

@@ -26,11 +26,16 @@ const SAME_POINT_M = 8;
 /** The share of a line that gives it its surface. */
 const MOSTLY = 0.75;
 
-function toTurn(line: MeasuredLine, { atM, direction, angleDeg }: Fork): Omit<Turn, 'index'> {
-const before = segmentAt(line, atM);
-const [nearestM] = line.alongM.slice(before, before + 2).sort((a, b) => Math.abs(a - atM) - Math.abs(b - atM));
-const turnM = Math.abs(nearestM! - atM) <= SAME_POINT_M ? nearestM! : atM;
-return {
+function toTurn(
+  line: MeasuredLine,
+  { atM, direction, angleDeg }: Fork,
+): Omit<Turn, 'index'> {
+  const before = segmentAt(line, atM);
+  const [nearestM] = line.alongM
+    .slice(before, before + 2)
+    .sort((a, b) => Math.abs(a - atM) - Math.abs(b - atM));
+  const turnM = Math.abs(nearestM! - atM) <= SAME_POINT_M ? nearestM! : atM;
+  return {
     ...toPoint(pointAt(line, turnM)),
     direction,
     distFromStartM: Math.round(turnM),
@@ -43,8 +48,9 @@ async function withForks(
   line: MeasuredLine,
   corners: Turn[],
   { passages }: Match,
-  job: Job): Promise<Turn[]> {
-const turns: Omit<Turn, 'index'>[] = [];
+  job: Job,
+): Promise<Turn[]> {
+  const turns: Omit<Turn, 'index'>[] = [];
   let next = 0;
   let lastForkM = -Infinity;
   for (const [i, { atM }] of passages.entries()) {
@@ -60,7 +66,9 @@ const turns: Omit<Turn, 'index'>[] = [];
     turns.push(toTurn(line, fork));
     lastForkM = atM;
   }
-  return turns.concat(corners.slice(next)).map((turn, index) => ({ ...turn, index }));
+  return turns
+    .concat(corners.slice(next))
+    .map((turn, index) => ({ ...turn, index }));
 }
 
 function surfaceOf(network: Network, { chains }: Match): Surface | null {
@@ -78,7 +86,9 @@ function surfaceOf(network: Network, { chains }: Match): Surface | null {
 /** The corners of a line, with what only the paths know: forks, street names and the surface. */
 export async function describeLine(
   router: Router,
-  polyline: readonly LatLng[], knownCorners?: Turn[]): Promise<Omit<LineDescription, 'elevations'>> {
+  polyline: readonly LatLng[],
+  knownCorners?: Turn[],
+): Promise<Omit<LineDescription, 'elevations'>> {
   const { network } = router;
   const job = new Job();
   const line = measureLine(polyline);

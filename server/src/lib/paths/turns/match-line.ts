@@ -1,4 +1,8 @@
-import { pointAt, segmentAt, type MeasuredLine } from '@route-crew/core/geo/line';
+import {
+  pointAt,
+  segmentAt,
+  type MeasuredLine,
+} from '@route-crew/core/geo/line';
 import { COST_PER_M, reversed } from '../network.ts';
 import type { Job } from '../job.ts';
 import { placesNear, type Place } from '../routing/places.ts';
@@ -113,9 +117,13 @@ export async function matchLine(
   for (let sample = 0; sample <= gaps; sample++) {
     if (job.due) await job.giveWay();
     const atM = sample * spacingM;
-const segment = segmentAt(line, atM);
-const ruled = line.alongM[segment + 1]! - line.alongM[segment]! > RULED_M;
-const places = placesNear(network, pointAt(line, atM), ruled ? RULED_STRAY_M : STRAY_M);
+    const segment = segmentAt(line, atM);
+    const ruled = line.alongM[segment + 1]! - line.alongM[segment]! > RULED_M;
+    const places = placesNear(
+      network,
+      pointAt(line, atM),
+      ruled ? RULED_STRAY_M : STRAY_M,
+    );
     states = [...places.slice(0, CANDIDATES), null]
       .map(place => bestWayTo(router, place, states, spacingM))
       .sort((a, b) => a.cost - b.cost);
