@@ -14,6 +14,7 @@ import { MAX_TRACK_POINTS } from '@route-crew/core/run/track';
 import { describe, expect, test } from 'vitest';
 import { openSecretLink } from '../lib/courses/links.ts';
 import { addCourse } from '../lib/courses/testing/courses.ts';
+import { addFlashRun, crewOf } from '../lib/crews/testing/crews.ts';
 import { setClock, useTestServer } from '../testing/index.ts';
 
 const HOUR_MS = 3600_000;
@@ -199,6 +200,21 @@ describe("a run's course", () => {
       courseKey: null,
     });
   });
+});
+
+test('a flash run is kept for members of its crew, until it is cancelled', async () => {
+  const {
+    crew,
+    people: [host, member],
+  } = await crewOf(server, 2);
+  const { id: flashRunId } = await addFlashRun(host, crew.id);
+  const keptFor = async user =>
+    (await user.post('/runs', { ...runBody(straight(300)), flashRunId })).body
+      .flashRunId;
+  expect(await keptFor(member)).toBe(flashRunId);
+  expect(await keptFor(await server.signUp())).toBeNull();
+  await host.post(`/flash-runs/${flashRunId}/cancel`);
+  expect(await keptFor(member)).toBeNull();
 });
 
 describe('refusing a run', () => {

@@ -8,7 +8,7 @@ export function courseOf(corners: Corner[]) {
   const polyline = lineOf(...corners);
   return {
     polyline,
-    turns: findTurns(polyline).map((turn, index) => ({ ...turn, index })),
+    turns: findTurns(polyline),
   };
 }
 

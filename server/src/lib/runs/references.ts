@@ -1,6 +1,7 @@
 import type { RunInput } from '@route-crew/core/run/run';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { readableBy } from '../courses/access.ts';
+import { activeIn } from '../crews/membership.ts';
 import { courses } from '../db/schema/courses.ts';
 import { flashRuns } from '../db/schema/flash-runs.ts';
 import type { Tx } from '../db/types.ts';
@@ -40,7 +41,13 @@ export async function flashRunIdOrNull(
   const [flashRun] = await tx
     .select({ id: flashRuns.id })
     .from(flashRuns)
-    .where(and(eq(flashRuns.id, id), eq(flashRuns.hostId, userId)))
-    .for('key share');
+    .where(
+      and(
+        eq(flashRuns.id, id),
+        isNull(flashRuns.cancelledAt),
+        activeIn(flashRuns.crewId, userId),
+      ),
+    )
+    .for('key share', { of: flashRuns });
   return flashRun?.id ?? null;
 }
