@@ -1,3 +1,4 @@
+import { existsSync, readFileSync } from 'node:fs';
 import { GPX_MAX_BYTES } from '@route-crew/core/gpx/problems';
 import { courseToGpx } from '@route-crew/core/gpx/write-gpx';
 import { expect, test } from 'vitest';
@@ -79,3 +80,32 @@ test('5 MB is accepted, and every refusal is a 422 with its cause', async () => 
   expect(await answer('')).toEqual([422, 'gpx_empty']);
   expect((await ann.post('/courses/gpx', {})).status).toBe(422);
 });
+
+const folder = new URL('../../../../shared/gpx/', import.meta.url);
+
+test.skipIf(!existsSync(folder))(
+  'files from other apps import, and save as they are',
+  async () => {
+    const ann = await server.signUp();
+    const read = name => readFileSync(new URL(name, folder));
+    for (const [name, { accept }] of Object.entries(
+      JSON.parse(read('expected.json').toString()),
+    )) {
+      const { status, body: draft } = await ann.upload(
+        '/courses/gpx',
+        read(name),
+        'route.gpx',
+      );
+      expect(status, name).toBe(accept ? 200 : 422);
+      if (!accept || draft.distanceM < 200) continue;
+      const { polyline, distanceM, elevGainM, turns } = draft;
+      expect(
+        await addCourse(ann, {
+          ...draft,
+          visibility: 'private',
+          source: 'gpx',
+        }),
+      ).toMatchObject({ polyline, distanceM, elevGainM, turns });
+    }
+  },
+);

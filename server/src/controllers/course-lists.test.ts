@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { SURFACES } from '@route-crew/core/course/course';
 import { contains } from '@route-crew/core/geo/bounds';
 import { toLatLng } from '@route-crew/core/geo/point';
+import { eq } from 'drizzle-orm';
 import * as fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { countOnMap } from '../lib/courses/cells.ts';
 import { takeCoursesOffMap } from '../lib/courses/listing.ts';
 import { addCourse, cornerLine } from '../lib/courses/testing/courses.ts';
+import { courses } from '../lib/db/schema/courses.ts';
 import { useTestServer } from '../testing/index.ts';
 
 const server = useTestServer();
@@ -113,6 +116,26 @@ describe('the map', () => {
     expect(
       (await view('bbox=10.699,59.899,10.701,59.901')).courses,
     ).toHaveLength(27);
+  });
+
+  test('answers a crowded cell from its count, with no course lost', async () => {
+    const { id } = await addCourse(await server.signUp(), {
+      polyline: cornerLine([-33.9, 18.4]),
+    });
+    const [course] = await server.db
+      .select()
+      .from(courses)
+      .where(eq(courses.id, id));
+    // Only counted, so a query that opened the cell would find one course.
+    await server.db.transaction(tx =>
+      countOnMap(tx, { ...course, startLat: -33.9001 }, 6000),
+    );
+    expect(await view('bbox=18.39,-34.5,19.4,-33.5')).toEqual({
+      courses: [],
+      clusters: [
+        { lat: expect.closeTo(-33.9), lng: expect.closeTo(18.4), count: 6001 },
+      ],
+    });
   });
 
   test('reaches across the antimeridian, and forgets a deleted account', async () => {

@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { toPoint } from '@route-crew/core/geo/point';
-import { eq } from 'drizzle-orm';
 import { createOnce } from '../create-once.ts';
 import { courseLines } from '../db/schema/course-lines.ts';
 import { courses } from '../db/schema/courses.ts';
-import { spots } from '../db/schema/spots.ts';
 import type { Services } from '../services.ts';
+import { ownSpotsOf } from '../spots/find.ts';
+import { insertSpots } from '../spots/write.ts';
 import { readableCourse } from './access.ts';
 import { readCourseWithLine, readDetail } from './detail.ts';
 
@@ -28,14 +29,15 @@ export async function copyCourse(
         key,
       });
       const { listed: _listed, ...original } = course;
-      const fresh = { authorId: userId, createdAt: new Date() };
+      const now = new Date();
       await tx.insert(courses).values({
         ...original,
-        ...fresh,
+        authorId: userId,
+        createdAt: now,
         id,
         visibility: 'private',
         secretKey: null,
-        updatedAt: fresh.createdAt,
+        updatedAt: now,
       });
       await tx.insert(courseLines).values({
         ...line,
@@ -46,21 +48,12 @@ export async function copyCourse(
           ...toPoint(line.polyline[tap.index]!),
         })),
       });
-      const theirs = await tx
-        .select()
-        .from(spots)
-        .where(eq(spots.courseId, courseId));
-      if (theirs.length > 0)
-        await tx
-          .insert(spots)
-          .values(
-            theirs.map(spot => ({
-              ...spot,
-              ...fresh,
-              id: undefined,
-              courseId: id,
-            })),
-          );
+      const theirs = await ownSpotsOf(tx, courseId);
+      await insertSpots(
+        tx,
+        userId,
+        theirs.map(spot => ({ ...spot, id: randomUUID(), courseId: id })),
+      );
     },
     read: async (tx, id) => (await readableCourse(tx, id, { userId }))?.id,
   });

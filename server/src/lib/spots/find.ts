@@ -62,7 +62,7 @@ export const ownSpotsOf = (db: Db, courseId: string) =>
     .select()
     .from(spots)
     .where(eq(spots.courseId, courseId))
-    .orderBy(spots.createdAt, spots.name, spots.id);
+    .orderBy(spots.createdAt, spots.id);
 
 /** A course's own spots, and all that it passes: its own and anyone's public ones. */
 export async function spotsOfCourse(

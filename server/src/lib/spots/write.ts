@@ -14,14 +14,27 @@ import { visibleTo } from './find.ts';
 
 type NewSpot = SpotInput & { id: string; courseId?: string | null | undefined };
 
+/** With no XP. Their times are a millisecond apart, which keeps them in this order. */
+export async function insertSpots(tx: Tx, authorId: string, added: NewSpot[]) {
+  if (added.length === 0) return;
+  const now = Date.now();
+  await tx
+    .insert(spots)
+    .values(
+      added.map((spot, i) => ({
+        ...spot,
+        authorId,
+        createdAt: new Date(now + i),
+      })),
+    );
+}
+
 /** Adds spots with their XP, within the daily limit. */
 export async function addSpots(tx: Tx, userId: string, added: NewSpot[]) {
   if (added.length === 0) return;
   const ids = added.map(spot => spot.id);
   await countPublications(tx, userId, 'spot', ids);
-  await tx
-    .insert(spots)
-    .values(added.map(spot => ({ ...spot, authorId: userId })));
+  await insertSpots(tx, userId, added);
   for (const refId of ids)
     await grantXp(tx, { userId, reason: 'spot', refId, amount: XP_FOR_SPOT });
 }
