@@ -15,6 +15,7 @@ const esmPackages = [
   'gifted-charts-core',
   'encoding-sniffer',
   '@exodus',
+  '@nodable',
   'react-error-boundary',
   'standard-navigation',
 ];

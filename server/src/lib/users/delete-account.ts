@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { prepareAppleRevocation } from '../auth/apple.ts';
 import { takeCoursesOffMap } from '../courses/listing.ts';
+import { leaveAllCrews } from '../crews/leave.ts';
 import { users } from '../db/schema/users.ts';
 import { releaseRentals } from '../rentals/cancel.ts';
 import type { Services } from '../services.ts';
@@ -12,11 +13,14 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   const revokeApple = await prepareAppleRevocation(services, userId);
-  await services.db.transaction(async tx => {
+  const removePhotos = await services.db.transaction(async tx => {
     await lockUser(tx, userId);
     await releaseRentals(tx, userId);
+    const removePhotos = await leaveAllCrews(tx, userId);
     await takeCoursesOffMap(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
+    return removePhotos;
   });
+  await removePhotos(services);
   await revokeApple();
 }
