@@ -22,7 +22,7 @@ export async function draftFromGpx(
     throw error instanceof GpxRefusal ? asInvalid(error) : error;
   });
   if (lengthProblem(draft.distanceM) === 'too_long') return draft;
-  const described = await paths.describe(draft.polyline);
+  const described = await paths.describe(draft.polyline, draft.turns);
   const elevations = draft.elevations ?? described.elevations;
   return {
     ...draft,
