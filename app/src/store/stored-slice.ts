@@ -5,6 +5,7 @@ import {
   type ValidateSliceCaseReducers,
 } from '@reduxjs/toolkit';
 import type { z } from 'zod';
+import { storageName } from '~/lib/storage-name';
 import { accountDeleted, signedOut } from './account-events';
 import { rootReducer, store } from './index';
 import { storageHealth } from './storage-health';
@@ -41,6 +42,7 @@ export function createStoredSlice<
   reducers,
   clearedOn,
 }: Options<State, Reducers>) {
+  const key = storageName(name);
   const restoreType = `${name}/restored`;
   const slice = createSlice({
     name,
@@ -67,7 +69,7 @@ export function createStoredSlice<
 
   restorers.push(async () => {
     try {
-      const state = await load(name, schema);
+      const state = await load(key, schema);
       if (state) store.dispatch({ type: restoreType, payload: state });
     } catch {
       // Writing now would replace what could not be read.
@@ -78,7 +80,7 @@ export function createStoredSlice<
     store.subscribe(() => {
       if (read() === written) return;
       written = read();
-      AsyncStorage.setItem(name, JSON.stringify(written)).then(
+      AsyncStorage.setItem(key, JSON.stringify(written)).then(
         () => report(true),
         () => report(false),
       );
@@ -89,16 +91,16 @@ export function createStoredSlice<
 }
 
 async function load<State>(
-  name: string,
+  key: string,
   schema: z.ZodType<State>,
 ): Promise<State | null> {
-  const text = await AsyncStorage.getItem(name);
+  const text = await AsyncStorage.getItem(key);
   if (text === null) return null;
   try {
     return schema.parse(JSON.parse(text));
   } catch {
     // Set aside, not dropped: a later release may be able to read it.
-    await AsyncStorage.setItem(`${name}.unreadable`, text);
+    await AsyncStorage.setItem(`${key}.unreadable`, text);
     return null;
   }
 }
