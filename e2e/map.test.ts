@@ -108,3 +108,18 @@ for (const surface of ['map', 'plain picture']) {
     ).toBeLessThan(12);
   });
 }
+
+test('a pin is placed and moved with the keyboard alone', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.signUp(), 'spots/new');
+  const map = await drawnMap(page, 'Where is it?');
+  const pin = button(page, 'Chosen place');
+  await button(page, 'Pin the map’s centre').press('Enter');
+  await pin.press('ArrowUp');
+  await pin.press('ArrowUp');
+  await expect
+    .poll(async () => Math.round((await pixelsApart(map, pin)) / 12))
+    .toBe(2);
+});

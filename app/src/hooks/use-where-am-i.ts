@@ -1,6 +1,7 @@
 import type { LatLng } from '@route-crew/core/geo/point';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { findWhereabouts, type Whereabouts } from '~/lib/map/whereabouts';
 import { useConfirm } from './use-choice';
 
@@ -21,6 +22,16 @@ export function useWhereAmI({ reason, eager = false }: Options) {
   useEffect(() => {
     if (eager) void findWhereabouts(false).then(setWhereabouts);
   }, [eager]);
+
+  // The user may be coming back from allowing it in the settings.
+  const missing = eager && !!whereabouts && whereabouts.status !== 'found';
+  useEffect(() => {
+    if (!missing) return;
+    const listener = AppState.addEventListener('change', state => {
+      if (state === 'active') void findWhereabouts(false).then(setWhereabouts);
+    });
+    return () => listener.remove();
+  }, [missing]);
 
   /** Pass `reasonShown` when the reason is on the screen already. */
   const locate = async ({

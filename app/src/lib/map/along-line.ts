@@ -36,6 +36,8 @@ export function pressedLine<Line extends { points: readonly LatLng[] }>(
 }
 
 export interface Arrow {
+  /** Counted from the line's start, so an arrow keeps its number as the map pans. */
+  number: number;
   at: LatLng;
   pixel: Pixel;
   /** Clockwise from north. */
@@ -51,6 +53,7 @@ export function arrowsAlong(
   const { toPixel, toLatLng } = projector(look, size);
   const pixels = points.map(toPixel);
   const arrows: Arrow[] = [];
+  let number = 0;
   let untilNext = ARROW_SPACING_PX / 2;
   for (let i = 1; i < pixels.length; i++) {
     const [ax, ay] = pixels[i - 1]!;
@@ -58,10 +61,12 @@ export function arrowsAlong(
     const dy = pixels[i]![1] - ay;
     const length = Math.hypot(dx, dy);
     for (; untilNext < length; untilNext += ARROW_SPACING_PX) {
+      number++;
       const x = ax + (dx * untilNext) / length;
       const y = ay + (dy * untilNext) / length;
       if (x < 0 || y < 0 || x > size.width || y > size.height) continue;
       arrows.push({
+        number,
         at: toLatLng([x, y]),
         pixel: [x, y],
         bearingDeg: (Math.atan2(dx, -dy) * 180) / Math.PI,

@@ -1,5 +1,6 @@
 import type { LatLng } from '@route-crew/core/geo/point';
 import * as Location from 'expo-location';
+import { Linking } from 'react-native';
 
 export type Whereabouts =
   | { status: 'found'; at: LatLng }
@@ -23,14 +24,19 @@ async function currentPosition(): Promise<Whereabouts> {
     : { status: 'unavailable' };
 }
 
-/** One position, if it can be had. The system's prompt shows only when `mayPrompt`. */
+/** One position, if it can be had. Only `mayPrompt` shows the system's prompt, or its settings once it asks no more. */
 export async function findWhereabouts(
   mayPrompt: boolean,
 ): Promise<Whereabouts> {
   try {
-    const { status } = await (mayPrompt
-      ? Location.requestForegroundPermissionsAsync()
-      : Location.getForegroundPermissionsAsync());
+    const before = await Location.getForegroundPermissionsAsync();
+    if (mayPrompt && !before.granted && !before.canAskAgain) {
+      await Linking.openSettings();
+      return { status: 'denied' };
+    }
+    const { status } = mayPrompt
+      ? await Location.requestForegroundPermissionsAsync()
+      : before;
     if (status === 'granted') return await currentPosition();
     return { status: status === 'denied' ? 'denied' : 'unasked' };
   } catch {

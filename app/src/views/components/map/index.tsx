@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { pressedLine } from '~/lib/map/along-line';
 import { visibleBounds, type Size } from '~/lib/map/projection';
+import { thinned } from '~/lib/map/thinned';
 import { Banner } from '../banner';
 import { MapButtons } from './buttons';
 import { useMapPalette } from './palette';
@@ -69,7 +70,9 @@ function SizedMap({
   interactive = true,
   ...props
 }: RouteMapProps & { size: Size; tiles: ReturnType<typeof useTiles> }) {
-  const lines = allLines.filter(({ points }) => points.length > 1);
+  const lines = allLines
+    .filter(({ points }) => points.length > 1)
+    .map(line => ({ ...line, points: thinned(line.points) }));
   const camera = useCamera(props.camera, size);
   const { look } = camera;
   const bounds = visibleBounds(look, size);

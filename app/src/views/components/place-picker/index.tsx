@@ -52,9 +52,10 @@ export function PlacePicker({
   const { colors, radius, space } = useTheme();
   const homeArea = useUser()?.homeArea;
   const paths = usePathData();
-  const { whereabouts, isLocating, locate } = useWhereAmI({
+  const { isLocating, locate } = useWhereAmI({
     reason: reason ?? t('Your position is read once, to place the pin.'),
   });
+  const [lost, setLost] = useState(false);
   const [middle, setMiddle] = useState<LatLng>();
 
   // The map follows a value that comes from elsewhere, and stays put under a tap.
@@ -69,17 +70,18 @@ export function PlacePicker({
     shown?.camera ?? (around ? { centre: toLatLng(around), zoom: 13 } : WORLD);
 
   const pick = (at: LatLng) => {
+    setLost(false);
     setTapped(at.join());
     onChange(toPoint(at));
   };
   const pickHere = async () => {
     const at = await locate();
+    setLost(!at);
     if (!at) return;
     const key = (Number(camera.key) || 0) + 1;
     setShown({ place: at.join(), camera: { centre: at, zoom: 15, key } });
     onChange(toPoint(at));
   };
-  const lost = !value && whereabouts && whereabouts.status !== 'found';
 
   return (
     <Field

@@ -15,10 +15,12 @@ import { CueList } from '~/views/components/cue-list';
 import { ElevationProfile } from '~/views/components/elevation-profile';
 import { MapSplit, useIsWide } from '~/views/components/map-split';
 import { SectionHeader } from '~/views/components/section-header';
+import { StationsNearby } from '~/views/components/stations-nearby';
 import { CourseMap, type Focus } from './map';
 import { MoreActions } from './more-actions';
 import { SpotRows } from './spot-rows';
 import { Summary } from './summary';
+import { useViewer } from './use-viewer';
 
 interface Props {
   course: Course;
@@ -32,6 +34,7 @@ export function CourseView({ course, secretKey, isOfflineCopy }: Props) {
   const { bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const wide = useIsWide();
+  const { isSignedIn } = useViewer(course);
   const [focus, setFocus] = useState<Focus>();
   const [enlarged, setEnlarged] = useState(false);
   const mapOnly = enlarged && !wide;
@@ -96,6 +99,7 @@ export function CourseView({ course, secretKey, isOfflineCopy }: Props) {
           </>
         )}
         <SpotRows spots={course.spotsAlong} onSelect={zoomTo} />
+        {isSignedIn && <StationsNearby near={course.start} />}
         <SectionHeader title={t('Voice cues')} />
         <CueList turns={course.turns} firstRows={4} onSelect={zoomTo} />
         <MoreActions course={course} secretKey={secretKey} />

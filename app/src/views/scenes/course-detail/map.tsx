@@ -1,5 +1,4 @@
 import type { LatLng } from '@route-crew/core/geo/point';
-import { simplify } from '@route-crew/core/geo/simplify';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +16,6 @@ import {
 } from '~/views/components/map/course-markers';
 
 const CORNER_ZOOM = 16;
-const UNSEEN_M = 0.5;
 
 /** A place on the course that the user picked from a row or the profile. */
 export interface Focus {
@@ -45,9 +43,8 @@ export function CourseMap({
   const { space } = useTheme();
   const { units } = useFormat();
   const { polyline, spotsAlong, title } = course;
-  const { points, whole, markers } = useMemo(
+  const { whole, markers } = useMemo(
     () => ({
-      points: simplify(polyline, UNSEEN_M),
       whole: cameraAround(polyline),
       markers: [
         ...distanceMarkers(polyline, units),
@@ -63,7 +60,7 @@ export function CourseMap({
       label={t('Map of {{title}}', { title })}
       camera={focus?.close ? { centre: focus.at, zoom: CORNER_ZOOM } : whole}
       offerPaths={false}
-      lines={[{ id: 'course', kind: 'route', points, arrows: true }]}
+      lines={[{ id: 'course', kind: 'route', points: polyline, arrows: true }]}
       markers={
         focus
           ? [

@@ -17,7 +17,7 @@ export function LocationBanner({ vantage }: { vantage: Vantage }) {
       text: t(
         'Showing your home area. To find the courses near you, allow location in your device’s settings.',
       ),
-      label: t('Try again'),
+      label: t('Allow'),
     },
     unavailable: {
       text: t(

@@ -23,6 +23,8 @@ import type { Vantage } from './use-vantage';
 /** Farther out a course is smaller than its pin, and closer in its thumbnail strays from the streets. */
 const LINE_ZOOMS = { from: 10, to: 15.5 };
 const MOST_LINES = 20;
+/** Google's logo and our credit take the bottom left corner. */
+const ABOVE_CREDIT = 30;
 
 const shortCount = (count: number) =>
   count < 1000 ? String(count) : `${Math.min(999, Math.floor(count / 1000))}k`;
@@ -128,7 +130,9 @@ export function CoursesMap({
       onViewChange={onViewChange}
       onLocate={() => void vantage.goToUser()}
     >
-      <View style={{ position: 'absolute', left: space.s, bottom: space.l }}>
+      <View
+        style={{ position: 'absolute', left: space.s, bottom: ABOVE_CREDIT }}
+      >
         <Chip
           role="button"
           icon="storefront-outline"

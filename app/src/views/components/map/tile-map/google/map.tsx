@@ -94,9 +94,9 @@ export function GoogleMap(props: TileMapProps) {
       {lines
         .filter(line => line.arrows)
         .flatMap(({ id, kind, points }) =>
-          arrowsAlong(points, look, size).map((arrow, i) => (
+          arrowsAlong(points, look, size).map(arrow => (
             <GoogleArrow
-              key={`${id} ${i}`}
+              key={`${id} ${arrow.number}`}
               arrow={arrow}
               colour={strokeOf(kind, palette).colour}
               onMapPress={props.onPress}
