@@ -10,6 +10,7 @@ const gpxType = 'com.topografix.gpx';
 
 const locationReason =
   'Your position shows courses near you, records your run and times each turn cue.';
+const koreanLocationReason = '위치는 주변 코스를 보여 주고, 러닝을 기록하고, 갈림길을 제때 안내하는 데 쓰입니다.';
 
 // Its plugin throws when it has no URL scheme.
 const googleSignIn: ExpoConfig['plugins'] = env.GOOGLE_IOS_URL_SCHEME
@@ -29,11 +30,22 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  locales: {
+    ko: {
+      ios: {
+        NSLocationWhenInUseUsageDescription: koreanLocationReason,
+        NSLocationAlwaysAndWhenInUseUsageDescription: koreanLocationReason,
+        NSPhotoLibraryUsageDescription: '선택한 사진을 크루에 올립니다.',
+      },
+    },
+  },
   ios: {
     bundleIdentifier: appId,
     usesAppleSignIn: true,
     associatedDomains: linkHosts.map(host => `applinks:${host}`),
     infoPlist: {
+      // For cues while the phone is locked. expo-location adds its own mode.
+      UIBackgroundModes: ['audio'],
       CFBundleAllowMixedLocalizations: true,
       LSSupportsOpeningDocumentsInPlace: false,
       CFBundleDocumentTypes: [
@@ -99,11 +111,16 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission: locationReason,
         locationAlwaysAndWhenInUsePermission: locationReason,
+        locationAlwaysPermission: locationReason,
+        locationFullAccuracyPermission: locationReason,
+        androidForegroundServiceIcon: './assets/images/icon-foreground.png',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    // Background playback would add a media service on Android, where the location service is enough.
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    './plugins/with-lasting-speech',
     [
       'expo-image-picker',
       {
