@@ -10,7 +10,8 @@ const gpxType = 'com.topografix.gpx';
 
 const locationReason =
   'Your position shows courses near you, records your run and times each turn cue.';
-const koreanLocationReason = '위치는 주변 코스를 보여 주고, 러닝을 기록하고, 갈림길을 제때 안내하는 데 쓰입니다.';
+const koreanLocationReason =
+  '위치는 주변 코스를 보여 주고, 러닝을 기록하고, 갈림길을 제때 안내하는 데 쓰입니다.';
 
 // Its plugin throws when it has no URL scheme.
 const googleSignIn: ExpoConfig['plugins'] = env.GOOGLE_IOS_URL_SCHEME
@@ -119,7 +120,14 @@ const config: ExpoConfig = {
       },
     ],
     // Background playback would add a media service on Android, where the location service is enough.
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    [
+      'expo-audio',
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
+    ],
     './plugins/with-lasting-speech',
     [
       'expo-image-picker',

@@ -7,6 +7,8 @@ const esmPackages = [
   '@shopify',
   '@reduxjs',
   'immer',
+  'fast-check',
+  'pure-rand',
   'react-redux',
   'supercluster',
   'kdbush',

@@ -10,21 +10,39 @@ const app = join(import.meta.dirname, '../app');
 const requireFromApp = createRequire(join(app, 'package.json'));
 
 async function runTool(tool, args, env = {}) {
-  const { stdout } = await promisify(execFile)(process.execPath, [requireFromApp.resolve(tool), ...args, '--json'], {
-    cwd: app,
-    env: { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-  });
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [requireFromApp.resolve(tool), ...args, '--json'],
+    {
+      cwd: app,
+      env: {
+        PATH: process.env.PATH,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        ...env,
+      },
+    },
+  );
   return JSON.parse(stdout);
 }
 
 async function generate(env) {
-  const config = await runTool('expo/bin/cli', ['config', '--type', 'introspect'], env);
+  const config = await runTool(
+    'expo/bin/cli',
+    ['config', '--type', 'introspect'],
+    env,
+  );
   const { ios, android } = config._internal.modResults;
   const { manifest } = android.manifest;
   const permissions = manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-  return { config, ...ios, permissions, application: JSON.stringify(manifest.application) };
+  return {
+    config,
+    ...ios,
+    permissions,
+    application: JSON.stringify(manifest.application),
+  };
 }
 
 let plain;
@@ -43,13 +61,20 @@ beforeAll(async () => {
 
 describe('iOS', () => {
   it('may track and speak with the screen off, and show a Live Activity', () => {
-    expect(plain.infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['location', 'audio']));
+    expect(plain.infoPlist.UIBackgroundModes).toEqual(
+      expect.arrayContaining(['location', 'audio']),
+    );
     expect(plain.infoPlist.NSSupportsLiveActivities).toBe(true);
-    expect(plain.entitlements['com.apple.security.application-groups']).toEqual(['group.app.routecrew']);
+    expect(plain.entitlements['com.apple.security.application-groups']).toEqual(
+      ['group.app.routecrew'],
+    );
   });
 
   it('says why it wants the location, in both languages, and never asks for the microphone or camera', () => {
-    for (const key of ['NSLocationWhenInUseUsageDescription', 'NSLocationAlwaysAndWhenInUseUsageDescription']) {
+    for (const key of [
+      'NSLocationWhenInUseUsageDescription',
+      'NSLocationAlwaysAndWhenInUseUsageDescription',
+    ]) {
       expect(plain.infoPlist[key]).toContain('records your run');
       expect(plain.config.locales.ko.ios[key]).toContain('러닝을 기록');
     }
@@ -58,43 +83,83 @@ describe('iOS', () => {
   });
 
   it("opens GPX files and the app's own links", () => {
-    expect(plain.infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual(['com.topografix.gpx']);
-    expect(plain.infoPlist.CFBundleURLTypes.flatMap(type => type.CFBundleURLSchemes)).toContain('routecrew');
+    expect(plain.infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual(
+      ['com.topografix.gpx'],
+    );
+    expect(
+      plain.infoPlist.CFBundleURLTypes.flatMap(type => type.CFBundleURLSchemes),
+    ).toContain('routecrew');
   });
 });
 
 describe('Android', () => {
   it('may run a location service, and asks for no more than that needs', () => {
-    expect(plain.permissions).toEqual(expect.arrayContaining(['ACCESS_FINE_LOCATION', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_LOCATION']));
-    for (const unneeded of ['ACCESS_BACKGROUND_LOCATION', 'RECORD_AUDIO', 'CAMERA', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK'])
+    expect(plain.permissions).toEqual(
+      expect.arrayContaining([
+        'ACCESS_FINE_LOCATION',
+        'FOREGROUND_SERVICE',
+        'FOREGROUND_SERVICE_LOCATION',
+      ]),
+    );
+    for (const unneeded of [
+      'ACCESS_BACKGROUND_LOCATION',
+      'RECORD_AUDIO',
+      'CAMERA',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+    ])
       expect(plain.permissions).not.toContain(unneeded);
   });
 
   it("gets the service and the notification permission from the libraries' manifests", () => {
-    const manifestOf = name => readFileSync(join(requireFromApp.resolve(`${name}/package.json`), '../android/src/main/AndroidManifest.xml'), 'utf8');
-    expect(manifestOf('expo-location')).toMatch(/LocationForegroundService"[^>]*foregroundServiceType="location"/);
+    const manifestOf = name =>
+      readFileSync(
+        join(
+          requireFromApp.resolve(`${name}/package.json`),
+          '../android/src/main/AndroidManifest.xml',
+        ),
+        'utf8',
+      );
+    expect(manifestOf('expo-location')).toMatch(
+      /LocationForegroundService"[^>]*foregroundServiceType="location"/,
+    );
     expect(manifestOf('expo-notifications')).toContain('POST_NOTIFICATIONS');
   });
 
   it('builds a speech module that outlives the activity', async () => {
-    const { delayShutdown, SPEECH_MODULE } = requireFromApp('./plugins/with-lasting-speech');
+    const { delayShutdown, SPEECH_MODULE } = requireFromApp(
+      './plugins/with-lasting-speech',
+    );
     const changed = delayShutdown(readFileSync(SPEECH_MODULE, 'utf8'));
     expect(changed).not.toContain('OnActivityDestroys');
     expect(changed).toContain('private var _textToSpeech: TextToSpeech?');
     expect(delayShutdown(changed)).toBe(changed);
-    expect(() => delayShutdown('class SpeechModule')).toThrow('expo-speech has changed');
+    expect(() => delayShutdown('class SpeechModule')).toThrow(
+      'expo-speech has changed',
+    );
 
     expect(plain.config.plugins).toContain('./plugins/with-lasting-speech');
-    const linking = await runTool('expo/bin/autolinking', ['resolve', '--platform', 'android']);
+    const linking = await runTool('expo/bin/autolinking', [
+      'resolve',
+      '--platform',
+      'android',
+    ]);
     expect(linking.configuration.buildFromSource).toEqual(['expo-speech']);
   }, 60_000);
 });
 
 it("carries a deployment's settings to both platforms", () => {
-  expect([plain.config.extra.hasMapKey, deployed.config.extra.hasMapKey]).toEqual([false, true]);
-  expect([deployed.config.ios.bundleIdentifier, deployed.config.android.package]).toEqual(['com.example.crew', 'com.example.crew']);
+  expect([
+    plain.config.extra.hasMapKey,
+    deployed.config.extra.hasMapKey,
+  ]).toEqual([false, true]);
+  expect([
+    deployed.config.ios.bundleIdentifier,
+    deployed.config.android.package,
+  ]).toEqual(['com.example.crew', 'com.example.crew']);
   expect(deployed.infoPlist.GMSApiKey).toBe('map-key');
-  expect(deployed.entitlements['com.apple.developer.associated-domains']).toEqual(['applinks:crew.example.com']);
+  expect(
+    deployed.entitlements['com.apple.developer.associated-domains'],
+  ).toEqual(['applinks:crew.example.com']);
   expect(deployed.application).toContain('map-key');
   expect(deployed.application).toContain('"android:host":"crew.example.com"');
 });

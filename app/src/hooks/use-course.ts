@@ -18,11 +18,13 @@ export type { Course };
 
 /** A course from the server, or from the device until the server answers. */
 export function useCourse(id: string, key?: string) {
-  const query = api.useQuery('get', '/courses/{id}', {
+  const {
+    data: fetched,
+    error,
+    refetch,
+  } = api.useQuery('get', '/courses/{id}', {
     params: { path: { id }, query: { key } },
   });
-  const { error, refetch } = query;
-  const fetched = query.data as Course | undefined;
   const copy = useQuery({
     queryKey: ['kept-course', id],
     queryFn: () => readKeptCourse(id),

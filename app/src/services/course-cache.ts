@@ -1,5 +1,4 @@
 // Copies of the saved courses, and of those opened lately, so that they open and can be run with no network.
-import type { LatLng } from '@route-crew/core/geo/point';
 import { openFolder } from '~/lib/folder';
 import { inTurn } from '~/lib/in-turn';
 import { http, type Reply } from '~/lib/react-query/api';
@@ -8,10 +7,7 @@ import { signedOut } from '~/store/account-events';
 import { keptCourses, type CourseSummary } from '~/store/kept-courses';
 import { session } from '~/store/session';
 
-/** The API client types a pair as any array. */
-export type Course = Omit<Reply<'get', '/courses/{id}'>, 'polyline'> & {
-  polyline: LatLng[];
-};
+export type Course = Reply<'get', '/courses/{id}'>;
 
 export const MOST_SAVED_KEPT = 100;
 

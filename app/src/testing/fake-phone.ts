@@ -47,7 +47,8 @@ const newPhone = () => ({
 
 export const phone = (globalThis.fakePhone ??= newPhone());
 
-export const resetPhone = () => Object.assign(phone, newPhone());
+export const resetPhone = () =>
+  Object.assign(phone, newPhone(), { taskHandler: phone.taskHandler });
 
 export function setMusic(state) {
   if (phone.music.at(-1) !== state) phone.music.push(state);

@@ -34,7 +34,9 @@ export const tracking: Tracking = {
   readAccess,
   async askAccess() {
     const { granted } = await Location.requestForegroundPermissionsAsync();
-    if (granted) await Location.requestBackgroundPermissionsAsync();
+    // iOS prompts only once, and a request with no prompt takes 1.5 s to give up.
+    if (granted && (await readAccess()).background === 'unasked')
+      await Location.requestBackgroundPermissionsAsync();
     return readAccess();
   },
   preview,

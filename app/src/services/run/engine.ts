@@ -33,6 +33,7 @@ export type StartResult = 'started' | 'busy' | 'no-location';
 export interface RunPlan {
   userId: string;
   course: RunCourse | null;
+  courseKey?: string;
   flashRunId?: string;
   simulated?: { startedAt: number; from: LatLng };
 }
@@ -61,6 +62,7 @@ export const whileIdle = <Result>(
 export const startRun = ({
   userId,
   course,
+  courseKey,
   flashRunId,
   simulated,
 }: RunPlan): Promise<StartResult> =>
@@ -72,6 +74,7 @@ export const startRun = ({
       startedAt: simulated?.startedAt ?? goesAt,
       source: device.source,
       courseId: course?.id ?? null,
+      courseKey,
       courseTitle: course?.title ?? null,
       flashRunId: flashRunId ?? null,
       simulatedFrom: simulated?.from ?? null,

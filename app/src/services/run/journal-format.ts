@@ -18,6 +18,8 @@ const headSchema = z.object({
   startedAt: z.number(),
   source: z.enum(RUN_SOURCES),
   courseId: z.string().nullable(),
+  /** The key of the secret link that the course was opened with. */
+  courseKey: z.string().optional(),
   courseTitle: z.string().nullable(),
   flashRunId: z.string().nullable(),
   /** Set for the simulated runner: where its free run begins. */

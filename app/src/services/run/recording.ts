@@ -15,6 +15,8 @@ import { announce, announceCue } from './speech';
 import { Trail } from './trail';
 
 const GLANCE_EVERY_MS = 5000;
+/** An old cue on the screen would contradict the next turn. */
+const CAPTION_LASTS_MS = 12_000;
 const HEART_RATE_LASTS_MS = 10_000;
 
 /** Carries one run's fixes to the tracker, and from there to the disk, the voice, the lock screen and the store. */
@@ -29,6 +31,7 @@ export class Recording {
   /** How far the receiver's clock is ahead of the device's, as of the last batch. */
   private skewMs = 0;
   private glancedAt = -Infinity;
+  private cuedAt: number | null = null;
   private isSaving = true;
   private isOver = false;
 
@@ -81,6 +84,11 @@ export class Recording {
       cues.push(...this.tracker.tick(now + this.skewMs));
     for (const cue of cues)
       void announceCue(cue, () => this.isOver || this.tracker.isStale(cue));
+    if (cues.length > 0) this.cuedAt = now;
+    else if (this.cuedAt !== null && now - this.cuedAt > CAPTION_LASTS_MS) {
+      this.cuedAt = null;
+      store.dispatch(liveRun.actions.changed({ caption: null }));
+    }
     this.publish(cues.length > 0);
   }
 
@@ -92,7 +100,10 @@ export class Recording {
     if (this.tracker.snapshot().status !== (paused ? 'recording' : 'paused'))
       return;
     if (paused) this.tracker.pause();
-    else this.tracker.resume();
+    else
+      this.tracker.resume(
+        this.head.simulatedFrom ? undefined : Date.now() + this.skewMs,
+      );
     void this.write([{ status: paused ? 'paused' : 'recording' }]);
     void announce(paused ? i18n.t('Run paused.') : i18n.t('Run resumed.'));
     this.publish(true);

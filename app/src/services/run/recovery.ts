@@ -73,11 +73,10 @@ async function sortJournals(): Promise<InterruptedRun[]> {
   for (const id of await listJournals()) {
     const { runs, deletions } = runQueue.read();
     if (runs.some(run => run.id === id)) continue;
-    const journal = await readJournal(id).catch(() => undefined);
+    const journal = await readJournal(id).catch(() => null);
     // One that cannot be read now may be readable later, and must not hide the others.
-    if (journal === undefined) continue;
-    if (journal === null || deletions.some(run => run.id === id))
-      await removeJournal(id);
+    if (!journal) continue;
+    if (deletions.some(run => run.id === id)) await removeJournal(id);
     else if (journal.status !== 'ended') interrupted.push(describe(journal));
     else await queueEnded(journal);
   }

@@ -122,7 +122,7 @@ const tokenOwnerId = async () =>
 async function upload(id: string) {
   const journal = await readJournal(id);
   // It was deleted, or another tab has sent it.
-  if (!journal) return forget(id);
+  if (!journal) return void store.dispatch(runQueue.actions.removed(id));
 
   const { head, track } = journal;
   try {
@@ -133,6 +133,7 @@ async function upload(id: string) {
         endedAt: new Date(track.at(-1)?.t ?? head.startedAt).toISOString(),
         source: head.source,
         courseId: head.courseId,
+        courseKey: head.courseKey,
         flashRunId: head.flashRunId,
         track,
       },

@@ -1,4 +1,3 @@
-import type { LatLng } from '@route-crew/core/geo/point';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '~/hooks/use-format';
@@ -40,10 +39,7 @@ export function RunRow({ run }: { run: ListedRun | QueuedRun }) {
       onPress={() => navigation.navigate('RunSummary', { id: run.id })}
       leading={
         isSaved ? (
-          <RoutePicture
-            points={run.thumbnail as LatLng[]}
-            width={PICTURE_SIZE}
-          />
+          <RoutePicture points={run.thumbnail} width={PICTURE_SIZE} />
         ) : (
           <View style={{ width: PICTURE_SIZE, alignItems: 'center' }}>
             <Icon

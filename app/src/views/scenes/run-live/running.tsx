@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNavigation } from '~/hooks/use-navigation';
+import { useSettings } from '~/hooks/use-settings';
 import { useTheme } from '~/hooks/use-theme';
 import { useUser } from '~/hooks/use-user';
 import { discardRun } from '~/services/run/engine';
@@ -31,7 +32,9 @@ export function Running({
   const navigation = useNavigation();
   const isSignedIn = useUser() !== null;
   const seconds = useSecondsUntil(run.goesAt);
+  const { voiceCues } = useSettings();
   const { snapshot, caption } = run;
+  const title = run.course?.title ?? t('Free run');
 
   return (
     <>
@@ -65,29 +68,31 @@ export function Running({
         {run.simulationSpeed && <SimulationBar speed={run.simulationSpeed} />}
         <LiveMap run={run} />
         <View style={{ borderTopWidth: 1, borderColor: colors.border }}>
-          {caption && (
-            <View
-              style={{
-                flexDirection: 'row',
-                alignItems: 'center',
-                gap: space.s,
-                paddingHorizontal: space.m,
-                minHeight: 40,
-                backgroundColor: colors.ground,
-              }}
+          <View
+            style={{
+              flexDirection: 'row',
+              alignItems: 'center',
+              gap: space.s,
+              paddingHorizontal: space.m,
+              minHeight: 40,
+              backgroundColor: colors.ground,
+            }}
+          >
+            <Icon
+              name={voiceCues ? 'volume-medium' : 'volume-mute'}
+              size={16}
+              color="muted"
+            />
+            <Text
+              size="small"
+              color="muted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.2}
+              style={{ flex: 1 }}
             >
-              <Icon name="volume-medium" size={16} color="muted" />
-              <Text
-                size="small"
-                color="muted"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.2}
-                style={{ flex: 1 }}
-              >
-                {caption}
-              </Text>
-            </View>
-          )}
+              {caption ?? title}
+            </Text>
+          </View>
           <View
             style={{
               width: '100%',
@@ -110,7 +115,7 @@ export function Running({
       {seconds > 0 && (
         <Countdown
           seconds={seconds}
-          title={run.course?.title ?? t('Free run')}
+          title={title}
           onCancel={() => void discardRun().then(onLeave)}
         />
       )}

@@ -48,12 +48,13 @@ export function AccessBanners({
           action={settings}
         />
       )}
+      {/* iOS reports an earlier refusal as unasked after each launch, so this warns too. */}
       {background === 'unasked' ? (
         <Banner
           tone="brand"
           icon="phone-portrait"
           text={t(
-            'Choose "Always" when asked, so that recording can go on with the screen off.',
+            'Without background location your route may break while the screen is off. Choose "Always" if asked.',
           )}
         />
       ) : (

@@ -52,7 +52,13 @@ function CourseStart({
   const navigation = useNavigation();
   const course = useCourse(id, linkKey);
   if (course.data)
-    return <StartPanel course={course.data} flashRunId={flashRunId} />;
+    return (
+      <StartPanel
+        course={course.data}
+        courseKey={linkKey}
+        flashRunId={flashRunId}
+      />
+    );
 
   const runFree = () =>
     navigation.setParams({ courseId: undefined, key: undefined });

@@ -15,6 +15,7 @@ import { formatWay } from '~/services/run/next-step';
 import { settings } from '~/store/settings';
 import { Banner } from '~/views/components/banner';
 import { Button } from '~/views/components/button';
+import { ClosingWarning } from '~/views/components/closing-warning';
 import { ListRow } from '~/views/components/list-row';
 import { RouteMap, type MapLine, type MapMarker } from '~/views/components/map';
 import { cameraAround } from '~/views/components/map/cameras';
@@ -29,9 +30,11 @@ const AT_THE_START_M = 40;
 
 export function StartPanel({
   course,
+  courseKey,
   flashRunId,
 }: {
   course: Course | null;
+  courseKey?: string;
   flashRunId?: string;
 }) {
   const { t } = useTranslation();
@@ -49,7 +52,7 @@ export function StartPanel({
     turns: course.turns,
   };
   const { starting, problem, start, simulate } = useStart(
-    { userId: user.id, course: runCourse, flashRunId },
+    { userId: user.id, course: runCourse, courseKey, flashRunId },
     ask,
   );
 
@@ -113,6 +116,7 @@ export function StartPanel({
         markers={[...endMarkers(course?.polyline ?? [], t), ...me]}
         style={{ height: Math.max(160, height * 0.28) }}
       />
+      {course && <ClosingWarning distanceM={course.distanceM} />}
       {readiness && <AccessBanners readiness={readiness} />}
       <ListRow
         icon={course ? 'navigate-outline' : 'footsteps-outline'}

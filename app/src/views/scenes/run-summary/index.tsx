@@ -5,6 +5,7 @@ import { useNavigation, useParams } from '~/hooks/use-navigation';
 import { useTheme } from '~/hooks/use-theme';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
+import { CourseRating } from '~/views/components/course-rating';
 import { EmptyState } from '~/views/components/empty-state';
 import { QueryView } from '~/views/components/query-view';
 import { Screen } from '~/views/components/screen';
@@ -52,6 +53,12 @@ export function RunSummaryScene() {
             )}
             <View style={{ padding: space.m, gap: space.m }}>
               <Totals run={run} xpEarned={saved?.xpEarned} />
+              {saved?.courseId && (
+                <CourseRating
+                  courseId={saved.courseId}
+                  secretKey={saved.courseKey ?? undefined}
+                />
+              )}
               {run.paceSeries.length > 1 && (
                 <Card title={t('Pace')}>
                   <PaceChart samples={run.paceSeries} />

@@ -1,4 +1,3 @@
-import type { LatLng } from '@route-crew/core/geo/point';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useKeptSavedCourses } from '~/hooks/use-course';
@@ -63,8 +62,8 @@ export function RunScene() {
             key={id}
             title={title}
             subtitle={t('Saved, and works offline')}
-            value={format.distance(distanceM, 1)}
-            leading={<RoutePicture points={thumbnail as LatLng[]} width={48} />}
+            value={format.distance(distanceM)}
+            leading={<RoutePicture points={thumbnail} width={48} />}
             onPress={() => navigation.navigate('RunStart', { courseId: id })}
           />
         ))}
