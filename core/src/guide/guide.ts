@@ -1,7 +1,7 @@
 import type { Turn } from '../course/turn.ts';
 import { bearingDeg, distanceM } from '../geo/distance.ts';
 import { pointAt } from '../geo/line.ts';
-import type { LatLng } from '../geo/point.ts';
+import { toLatLng, type LatLng } from '../geo/point.ts';
 import type { TrackPoint } from '../run/track.ts';
 import { CourseIndex, type Pass } from './course-index.ts';
 import {
@@ -11,6 +11,7 @@ import {
   type Side,
   type WayToCourse,
 } from './cue.ts';
+import { Drift } from './drift.ts';
 import { FinishLine, type Doing } from './finish-line.ts';
 import { Footsteps } from './footsteps.ts';
 import { Matcher, type Match } from './matcher.ts';
@@ -60,6 +61,7 @@ export class Guide {
   private readonly turns: TurnCaller;
   private readonly finishLine: FinishLine;
   private readonly footsteps = new Footsteps();
+  private readonly drift = new Drift();
   private match: Match | null = null;
   private way: WayToCourse | null = null;
   private wayToldAt: number | null = null;
@@ -92,7 +94,11 @@ export class Guide {
 
     const cues: Cue[] = [];
     if (this.state === 'on_course')
-      this.watchForLeaving(nearest.offM, step.seconds, motion);
+      this.watchForLeaving(
+        this.strayedM(point, nearest, motion),
+        step.seconds,
+        motion,
+      );
     else cues.push(...this.watchForArriving(nearest.offM, step.seconds, t));
     if (this.state !== 'on_course')
       return this.pointToCourse(position, nearest, t);
@@ -132,6 +138,25 @@ export class Guide {
       nextTurn: match && state === 'on_course' ? this.turns.next(match) : null,
       wayToCourse: this.way,
     };
+  }
+
+  /** How far the runner is from the course, allowing for drift where it could decide the alarm. */
+  private strayedM(
+    point: TrackPoint,
+    nearest: Pass,
+    { jitterM }: Motion,
+  ): number {
+    const position = toLatLng(point);
+    // A receiver with no noise has no drift either.
+    const mostDriftM = Math.min(point.accuracy ?? 0, 20 * jitterM);
+    if (nearest.offM <= ON_COURSE_M)
+      this.drift.note(
+        point.t,
+        position,
+        pointAt(this.index.line, nearest.alongM),
+      );
+    if (nearest.offM + mostDriftM <= ON_COURSE_M) return nearest.offM;
+    return this.index.nearest(this.drift.correct(position, mostDriftM)).offM;
   }
 
   private watchForLeaving(offM: number, stepS: number, { jitterM }: Motion) {
