@@ -31,7 +31,7 @@ const LIST_ALL = [
 ];
 
 /** Cells that the view cuts are counted course by course, unless together they hold more than this. */
-const EXACT_COUNT_COURSES = 5000;
+const EXACT_COUNT_COURSES = 2000;
 /** A lone match is looked up in a cell that holds no more than this. */
 const SMALL_CELL_COURSES = 20;
 
@@ -83,9 +83,13 @@ async function groupsIn(
   if (opened.size === 0) return mergeSquares(stored);
 
   const { pieces, on } = joinCells(opened, storedLevel, view.bbox);
-  const counted = await groupCourses(db, level, most)
-    .innerJoin(pieces, on)
-    .where(passing({ ...view, bbox: undefined }));
+  const counted = await db.transaction(async tx => {
+    // The planner overrates this join by far, and would spend longer compiling it than running it.
+    await tx.execute(sql`set local jit = off`);
+    return groupCourses(tx, level, most)
+      .innerJoin(pieces, on)
+      .where(passing({ ...view, bbox: undefined }));
+  });
   return mergeSquares([...stored, ...counted]);
 }
 
