@@ -133,6 +133,7 @@ test('a removed member stays out, even by leaving first, until the leader lets t
 
 const waysOut = {
   leaves: (user, path) => ok(user.post(`${path}/leave`)),
+  'deletes their account': user => ok(user.delete('/me')),
 };
 
 test.each(Object.entries(waysOut))(

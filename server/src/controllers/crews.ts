@@ -160,7 +160,8 @@ export const getRanking = signedIn.build({
   output: z.object({
     month: z.string(),
     rows: z.array(standingOutput),
-    mine: standingOutput.nullable(),
+    // A copy, or the OpenAPI generator would make the rows nullable too.
+    mine: z.object(standingOutput.shape).nullable(),
     nextCursor: nextCursorSchema,
   }),
   handler: ({ input, ctx }) =>

@@ -26,7 +26,8 @@ const summaryOutput = z.object({
   crewId: z.guid(),
   /** Null once the host's account is deleted. */
   hostId: z.guid().nullable(),
-  host: publicUserSchema.nullable(),
+  // A copy, or the OpenAPI generator would make the runners nullable too.
+  host: z.object(publicUserSchema.shape).nullable(),
   title: z.string(),
   startsAt: ez.dateOut(),
   meetLat: z.number(),

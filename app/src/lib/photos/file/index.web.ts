@@ -1,0 +1,2 @@
+export const fileAt = async (uri: string): Promise<Blob> =>
+  (await fetch(uri)).blob();

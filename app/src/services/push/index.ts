@@ -1,0 +1,59 @@
+import { defineBackgroundCheck } from '~/lib/background-check';
+import { localNotifications } from '~/lib/local-notifications';
+import type { FlashRun } from '~/lib/react-query/crew-types';
+import { queryClient } from '~/lib/react-query/client';
+import { listeners } from '~/store';
+import { signedOut } from '~/store/account-events';
+import { inbox } from '~/store/inbox';
+import { restoreStore } from '~/store/stored-slice';
+import { allShown, announce, TOPIC } from './announce';
+import { catchUp, inboxGateway } from './inbox-gateway';
+import { timerGateway } from './timer-gateway';
+
+inboxGateway.onMessage(announce);
+timerGateway.onMessage(announce);
+
+// The system may start the app for this alone, with no screen.
+const backgroundCheck = defineBackgroundCheck('inbox', async () => {
+  await restoreStore();
+  await catchUp();
+  await allShown();
+});
+
+listeners.startListening({
+  actionCreator: signedOut,
+  async effect() {
+    await allShown();
+    await Promise.allSettled([
+      localNotifications.clear(TOPIC),
+      backgroundCheck.stop(),
+    ]);
+  },
+});
+
+const ECHOED_KINDS: Record<string, string> = {
+  'post,/flash-runs': 'flash_run_opened',
+  'post,/flash-runs/{id}/cancel': 'flash_run_cancelled',
+};
+
+/** The stand-ins have one user, so the timer tells them of their own flash runs. */
+const echoOwnFlashRuns = () =>
+  queryClient.getMutationCache().subscribe(event => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    const kind = ECHOED_KINDS[String(event.mutation.options.mutationKey)];
+    if (!kind) return;
+    const { id, title, startsAt } = event.action.data as FlashRun;
+    timerGateway.fire({ kind, flashRunId: id, title, startsAt });
+  });
+
+/** Starts delivery for the signed-in user. Returns a function that stops it. */
+export function startPush({ standIns }: { standIns: boolean }): () => void {
+  const { deviceId } = inbox.read();
+  if (standIns) {
+    const stops = [timerGateway.register(deviceId), echoOwnFlashRuns()];
+    return () => stops.forEach(stop => stop());
+  }
+  // Where the system forbids background work, the stream and the catch-up remain.
+  backgroundCheck.start().catch(() => {});
+  return inboxGateway.register(deviceId);
+}

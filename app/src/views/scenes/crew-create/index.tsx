@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { CREW_NAME_LENGTH, crewSchema } from '@route-crew/core/crew/crew';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDiscardQuestion } from '~/hooks/use-discard-question';
+import { useNavigation } from '~/hooks/use-navigation';
+import { api } from '~/lib/react-query/api';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { ChipChoice } from '~/views/components/chip-choice';
+import { FormInput } from '~/views/components/form-input';
+import { PlacePicker } from '~/views/components/place-picker';
+import { RetryBanner } from '~/views/components/retry-banner';
+import { Screen } from '~/views/components/screen';
+
+export function CrewCreateScene() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [id] = useState(randomUUID);
+  // The area is public, so it does not start on the home area.
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(crewSchema),
+    defaultValues: { name: '', joinMode: 'open' },
+  });
+  const create = api.useMutation('post', '/crews');
+  const submit = handleSubmit(crew => create.mutate({ body: { id, ...crew } }));
+
+  useDiscardQuestion(!!formState.dirtyFields.name && !create.isSuccess, t('Discard this crew?'));
+  useEffect(() => {
+    if (create.isSuccess) navigation.replace('Crew', { id });
+  }, [create.isSuccess, navigation, id]);
+
+  return (
+    <Screen
+      padded
+      footer={
+        <>
+          <RetryBanner error={create.error} onRetry={submit} />
+          <Button label={t('Create crew')} busy={create.isPending} onPress={() => void submit()} />
+        </>
+      }
+    >
+      <Card>
+        <FormInput
+          control={control}
+          name="name"
+          label={t('Crew name')}
+          invalid={t('Use {{min}} to {{max}} characters.', CREW_NAME_LENGTH)}
+        />
+        <Controller
+          control={control}
+          name="joinMode"
+          render={({ field: { value, onChange } }) => (
+            <ChipChoice
+              label={t('Who can join')}
+              options={[
+                { value: 'open', label: t('Open to all') },
+                { value: 'approval', label: t('By approval') },
+              ]}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="area"
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <PlacePicker
+              label={t('Where the crew runs')}
+              hint={t('Everyone can see this pin, so choose a park or a square, not your home.')}
+              error={error && t('Tap the map to place the pin.')}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      </Card>
+    </Screen>
+  );
+}

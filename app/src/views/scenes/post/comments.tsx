@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '~/hooks/use-choice';
+import { PAGED } from '~/hooks/use-crews';
+import { useFormat } from '~/hooks/use-format';
+import { api } from '~/lib/react-query/api';
+import { IconButton } from '~/views/components/icon-button';
+import { ListRow } from '~/views/components/list-row';
+import { QueryView } from '~/views/components/query-view';
+import { MutationBanner } from '~/views/components/retry-banner';
+import { SectionHeader } from '~/views/components/section-header';
+import { ShowMore } from '~/views/components/show-more';
+import { Text } from '~/views/components/text';
+
+interface Props {
+  postId: string;
+  mayDelete: (authorId: string) => boolean;
+}
+
+export function Comments({ postId, mayDelete }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const query = api.useInfiniteQuery('get', '/posts/{postId}/comments', { params: { path: { postId } } }, PAGED);
+  const deletion = api.useMutation('delete', '/comments/{id}');
+  async function askToDelete(id: string) {
+    const question = { title: t('Delete this comment?'), label: t('Delete'), destructive: true };
+    if (await confirm(question)) deletion.mutate({ params: { path: { id } } });
+  }
+
+  return (
+    <>
+      <SectionHeader title={query.data?.pages[0]?.comments.length === 0 ? t('No comments yet') : t('Comments')} />
+      <MutationBanner mutation={deletion} />
+      <QueryView query={query}>
+        {({ pages }) =>
+          pages
+            .flatMap(page => page.comments)
+            .map(({ id, author, text, createdAt }) => {
+              const name = author.nickname ?? t('Runner');
+              return (
+                <ListRow
+                  key={id}
+                  title={name}
+                  subtitle={format.dayAndTime(createdAt)}
+                  trailing={
+                    mayDelete(author.id) && (
+                      <IconButton icon="trash-outline" color="muted" label={t('Delete the comment by {{name}}', { name })} onPress={() => void askToDelete(id)} />
+                    )
+                  }
+                >
+                  <Text selectable>{text}</Text>
+                </ListRow>
+              );
+            })
+        }
+      </QueryView>
+      <ShowMore query={query} />
+    </>
+  );
+}
