@@ -5,15 +5,24 @@ import { CITY, expect, test } from './testing/fixtures.ts';
 
 const HOUR = 3_600_000;
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
+const button = (page, name) =>
+  page.getByRole('button', { name, exact: typeof name === 'string' });
+const text = (page, words) =>
+  page.getByText(words, { exact: true }).filter({ visible: true });
 const noticeIn = page => page.getByRole('alert', { name: 'Notification' });
 
 /** An open crew, led by the first. */
 async function crewOf(server, ...nicknames) {
-  const people = await Promise.all(nicknames.map(nickname => server.signUp({ nickname })));
-  const { id } = await people[0].call('POST', '/crews', { name: 'Harbour Runners', area: CITY, joinMode: 'open' });
-  for (const member of people.slice(1)) await member.call('POST', `/crews/${id}/join`);
+  const people = await Promise.all(
+    nicknames.map(nickname => server.signUp({ nickname })),
+  );
+  const { id } = await people[0].call('POST', '/crews', {
+    name: 'Harbour Runners',
+    area: CITY,
+    joinMode: 'open',
+  });
+  for (const member of people.slice(1))
+    await member.call('POST', `/crews/${id}/join`);
   const openFlashRun = (host, title) =>
     host.call('POST', '/flash-runs', {
       crewId: id,
@@ -29,10 +38,17 @@ async function crewOf(server, ...nicknames) {
 const photo = async background => ({
   name: `${background}.png`,
   mimeType: 'image/png',
-  buffer: await sharp({ create: { width: 2000, height: 1500, channels: 3, background } }).png().toBuffer(),
+  buffer: await sharp({
+    create: { width: 2000, height: 1500, channels: 3, background },
+  })
+    .png()
+    .toBuffer(),
 });
 
-test('check 8: B is notified and joins in one tap, and a third member sees Full', async ({ server, open }) => {
+test('check 8: B is notified and joins in one tap, and a third member sees Full', async ({
+  server,
+  open,
+}) => {
   const { id, people } = await crewOf(server, 'Ann', 'Bo');
   const a = await open(people[0], `crews/${id}?tab=flash-runs`);
   const b = await open(people[1], 'me');
@@ -47,7 +63,9 @@ test('check 8: B is notified and joins in one tap, and a third member sees Full'
   await a.getByLabel('Most runners, you included').fill('2');
   await button(a, 'Pin the map’s centre').click();
   await button(a, 'Publish flash run').click();
-  await expect(button(a, /^Sunset loop, .*1 of 2 runners · 5:45/)).toBeVisible();
+  await expect(
+    button(a, /^Sunset loop, .*1 of 2 runners · 5:45/),
+  ).toBeVisible();
 
   await expect(noticeIn(b)).toContainText('Flash run: Sunset loop');
   await button(noticeIn(b), 'Join').click();
@@ -65,7 +83,10 @@ test('check 8: B is notified and joins in one tap, and a third member sees Full'
   await expect(noticeIn(b)).toContainText('Cancelled: Sunset loop');
 });
 
-test('a notification is caught up on opening, never repeats, and comes after a server restart', async ({ server, open }) => {
+test('a notification is caught up on opening, never repeats, and comes after a server restart', async ({
+  server,
+  open,
+}) => {
   const { people, openFlashRun } = await crewOf(server, 'Ann', 'Bo');
   await openFlashRun(people[0], 'While away');
   const page = await open(people[1], 'me');
@@ -76,15 +97,21 @@ test('a notification is caught up on opening, never repeats, and comes after a s
   await server.stop();
   await server.start();
   await openFlashRun(people[0], 'After the restart');
-  await expect(noticeIn(page)).toContainText('After the restart', { timeout: 45_000 });
+  await expect(noticeIn(page)).toContainText('After the restart', {
+    timeout: 45_000,
+  });
   await button(page, 'Dismiss').click();
   await expect(noticeIn(page)).toBeHidden();
 });
 
-test('check 9: a done flash run and 5 km rank 35 points', async ({ server, open }) => {
+test('check 9: a done flash run and 5 km rank 35 points', async ({
+  server,
+  open,
+}) => {
   // To the middle of a month, so that none ends during the test.
   const now = new Date();
-  const shiftMs = Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1, 15) - now.getTime();
+  const shiftMs =
+    Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1, 15) - now.getTime();
   await server.advanceClock(shiftMs);
   const { id, people } = await crewOf(server, 'Ann');
   const [ann] = people;
@@ -102,34 +129,53 @@ test('check 9: a done flash run and 5 km rank 35 points', async ({ server, open 
   await button(page, 'Start my run').click();
   await expect(page).toHaveURL(new RegExp(`flashRunId=${flashRunId}`));
 
-  await ann.call('POST', '/runs', { ...runBody(straight(5010), { startedAt: startsAtMs }), flashRunId });
+  await ann.call('POST', '/runs', {
+    ...runBody(straight(5010), { startedAt: startsAtMs }),
+    flashRunId,
+  });
   await server.advanceClock(2 * HOUR);
   await page.goto(`${server.url}/app/crews/${id}`);
   await page.getByRole('tab', { name: 'Ranking' }).click();
   await expect(text(page, '35 points')).toBeVisible();
 });
 
-test('a post with photos outlives a failed upload, and another member sees it and comments', async ({ server, open }) => {
+test('a post with photos outlives a failed upload, and another member sees it and comments', async ({
+  server,
+  open,
+}) => {
   const { id, people } = await crewOf(server, 'Ann', 'Bo');
   const page = await open(people[0], `crews/${id}`);
   await button(page, 'Write a post').click();
   await page.getByLabel('Your post').fill('Windy <b>but</b> fine');
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add photos').click();
-  await (await chooser).setFiles(await Promise.all(['teal', 'gold', 'navy', 'plum', 'red'].map(photo)));
+  await (
+    await chooser
+  ).setFiles(
+    await Promise.all(['teal', 'gold', 'navy', 'plum', 'red'].map(photo)),
+  );
   await expect(page.getByText('A post holds 4 photos')).toBeVisible();
 
   let uploads = 0;
-  await page.route('**/media', route => (++uploads === 2 ? route.abort() : route.continue()));
+  await page.route('**/media', route =>
+    ++uploads === 2 ? route.abort() : route.continue(),
+  );
   await button(page, 'Post').click();
   await expect(page.getByText('The server cannot be reached')).toBeVisible();
-  await expect(page.getByLabel('Your post')).toHaveValue('Windy <b>but</b> fine');
+  await expect(page.getByLabel('Your post')).toHaveValue(
+    'Windy <b>but</b> fine',
+  );
   await button(page, 'Retry').click();
-  await expect(page.getByRole('article')).toContainText('Windy <b>but</b> fine');
+  await expect(page.getByRole('article')).toContainText(
+    'Windy <b>but</b> fine',
+  );
   expect(uploads).toBe(5);
 
   const other = await open(people[1], `crews/${id}`);
-  await expect(other.getByAltText('Photo 4 by Ann')).toHaveJSProperty('naturalWidth', 1600);
+  await expect(other.getByAltText('Photo 4 by Ann')).toHaveJSProperty(
+    'naturalWidth',
+    1600,
+  );
   await expect(button(other, 'Delete the post by Ann')).toBeHidden();
   await button(other, 'Comment').click();
   await other.getByLabel('Write a comment').fill('Next time!');
@@ -139,10 +185,17 @@ test('a post with photos outlives a failed upload, and another member sees it an
   await expect(button(other, '1 comment')).toBeVisible();
 });
 
-test('a run goes to the feed from its summary, and a course is trimmed before the crew sees it', async ({ server, open }) => {
+test('a run goes to the feed from its summary, and a course is trimmed before the crew sees it', async ({
+  server,
+  open,
+}) => {
   const { id, people } = await crewOf(server, 'Ann', 'Bo');
   const [ann, bo] = people;
-  const run = await ann.call('POST', '/runs', runBody(straight(3000), { startedAt: Date.now() - HOUR }));
+  const run = await ann.call(
+    'POST',
+    '/runs',
+    runBody(straight(3000), { startedAt: Date.now() - HOUR }),
+  );
   const page = await open(ann, `runs/${run.id}`);
   await button(page, /crew/i).click();
   await button(page, 'Post').click();
@@ -159,14 +212,21 @@ test('a run goes to the feed from its summary, and a course is trimmed before th
   await button(page, 'Post').click();
   await button(page, 'Share with the crew').click();
   await expect(text(page, 'Posted to the crew’s feed')).toBeVisible();
-  expect((await bo.call('GET', `/courses/${course.id}`)).distanceM).toBeLessThan(1810);
+  expect(
+    (await bo.call('GET', `/courses/${course.id}`)).distanceM,
+  ).toBeLessThan(1810);
 
   const feed = await open(bo, `crews/${id}`);
   await expect(button(feed, /^From my door/)).toBeVisible();
-  await expect(feed.getByRole('group', { name: /^Distance: (3\.0|2\.99)/ })).toBeVisible();
+  await expect(
+    feed.getByRole('group', { name: /^Distance: (3\.0|2\.99)/ }),
+  ).toBeVisible();
 });
 
-test('a leader creates a crew, approves, deletes a post, removes a member and leaves', async ({ server, open }) => {
+test('a leader creates a crew, approves, deletes a post, removes a member and leaves', async ({
+  server,
+  open,
+}) => {
   const page = await open(await server.signUp({ nickname: 'Ann' }), 'crews');
   await button(page, 'Create a crew').click();
   await page.getByLabel('Crew name').fill('Göta Dawn');
@@ -175,7 +235,10 @@ test('a leader creates a crew, approves, deletes a post, removes a member and le
   await button(page, 'Create crew').click();
   await expect(text(page, 'No posts yet')).toBeVisible();
 
-  const bo = await server.signUp({ nickname: 'Bo', homeArea: { lat: 0, lng: 0 } });
+  const bo = await server.signUp({
+    nickname: 'Bo',
+    homeArea: { lat: 0, lng: 0 },
+  });
   const other = await open(bo, 'crews');
   await other.getByLabel('Search crews').fill('gota');
   await button(other, /^Göta Dawn/).click();
@@ -200,7 +263,9 @@ test('a leader creates a crew, approves, deletes a post, removes a member and le
   await text(page, 'Remove from crew').last().click();
   await expect(text(page, 'Bo')).toBeHidden();
   await other.reload();
-  await expect(other.getByText('You were removed from this crew')).toBeVisible();
+  await expect(
+    other.getByText('You were removed from this crew'),
+  ).toBeVisible();
 
   await button(page, 'Leave crew').click();
   await text(page, 'Leave').click();

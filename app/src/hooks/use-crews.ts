@@ -10,10 +10,21 @@ export const FLASH_RUN_POLL_MS = 10_000;
 /** So do requests to join, approvals and removals. */
 export const CREW_POLL_MS = 15_000;
 
-export const useMyCrews = () => api.useInfiniteQuery('get', '/me/crews', {}, PAGED);
+export const useMyCrews = () =>
+  api.useInfiniteQuery('get', '/me/crews', {}, PAGED);
 
 export const usePosts = (crewId: string) =>
-  api.useInfiniteQuery('get', '/crews/{crewId}/posts', { params: { path: { crewId } } }, PAGED);
+  api.useInfiniteQuery(
+    'get',
+    '/crews/{crewId}/posts',
+    { params: { path: { crewId } } },
+    PAGED,
+  );
 
 export const useFlashRun = (id: string) =>
-  api.useQuery('get', '/flash-runs/{id}', { params: { path: { id } } }, { refetchInterval: FLASH_RUN_POLL_MS });
+  api.useQuery(
+    'get',
+    '/flash-runs/{id}',
+    { params: { path: { id } } },
+    { refetchInterval: FLASH_RUN_POLL_MS },
+  );

@@ -27,7 +27,9 @@ export const inbox = createStoredSlice({
   clearedOn: 'sign-out',
   reducers: {
     heard(state, { payload }: PayloadAction<string[]>) {
-      state.heardIds = [...state.heardIds, ...payload].slice(-2 * CATCH_UP_COUNT);
+      state.heardIds = [...state.heardIds, ...payload].slice(
+        -2 * CATCH_UP_COUNT,
+      );
     },
     raised(state, { payload }: PayloadAction<FlashRunNotice>) {
       state.notices = [

@@ -13,7 +13,8 @@ async function reEncode(uri: string): Promise<string> {
   });
   const image = await context.renderAsync();
   try {
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 }))
+      .uri;
   } finally {
     context.release();
     image.release();

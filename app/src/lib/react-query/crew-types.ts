@@ -4,4 +4,7 @@ export type Crew = Reply<'get', '/crews/{crewId}'>;
 export type Member = Reply<'post', '/crews/{crewId}/join'>;
 export type Post = Reply<'get', '/posts/{id}'>;
 export type Standing = Reply<'get', '/crews/{crewId}/ranking'>['rows'][number];
-export type FlashRun = Reply<'get', '/crews/{crewId}/flash-runs'>['flashRuns'][number];
+export type FlashRun = Reply<
+  'get',
+  '/crews/{crewId}/flash-runs'
+>['flashRuns'][number];

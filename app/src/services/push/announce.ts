@@ -23,14 +23,17 @@ async function showInSystem(notice: FlashRunNotice) {
   await localNotifications.defineCategory(JOINABLE, [
     { id: JOIN_ACTION, label: t('Join') },
   ]);
-  const when = new Date(startsAt).toLocaleString(language === 'ko' ? 'ko' : 'en-GB', {
-    weekday: 'short',
-    month: 'short',
-    day: 'numeric',
-    hour: '2-digit',
-    minute: '2-digit',
-    hour12: false,
-  });
+  const when = new Date(startsAt).toLocaleString(
+    language === 'ko' ? 'ko' : 'en-GB',
+    {
+      weekday: 'short',
+      month: 'short',
+      day: 'numeric',
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    },
+  );
   // One id for each flash run, so that its cancellation replaces its Join button.
   await localNotifications.show(TOPIC, {
     id: flashRunId,
@@ -80,11 +83,17 @@ function announceFlashRun(notice: FlashRunNotice) {
 function announceCancelledRental(message: Notification) {
   const { rentalId, title: station, text = '', createdAt } = message;
   // No booking reaches further ahead.
-  if (!rentalId || Date.now() - Date.parse(createdAt) > millisecondsInWeek) return;
+  if (!rentalId || Date.now() - Date.parse(createdAt) > millisecondsInWeek)
+    return;
   const title = i18n.t('{{station}} cancelled your rental', { station });
   showToast(title);
   tellSystem(() =>
-    localNotifications.show(TOPIC, { id: rentalId, title, body: text, data: { rentalId } }),
+    localNotifications.show(TOPIC, {
+      id: rentalId,
+      title,
+      body: text,
+      data: { rentalId },
+    }),
   );
 }
 

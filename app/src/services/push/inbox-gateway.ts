@@ -43,7 +43,8 @@ export const inboxGateway: PushGateway = {
     let stopStream = () => {};
     const reconnect = () => {
       stopStream();
-      if (AppState.currentState === 'background' && !STREAMS_WHILE_HIDDEN) return;
+      if (AppState.currentState === 'background' && !STREAMS_WHILE_HIDDEN)
+        return;
       stopStream = keepStreaming({
         // An ordinary call finds out whether the session has ended.
         onRefused: catchUp,

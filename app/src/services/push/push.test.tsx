@@ -36,7 +36,10 @@ const message = (fields = {}) => ({
 
 /** A server with an inbox, newest first, and streams that the test writes to a byte at a time. */
 function serverWith(notifications, routes = {}) {
-  const calls = fakeServer({ 'GET /notifications': () => ({ notifications }), ...routes });
+  const calls = fakeServer({
+    'GET /notifications': () => ({ notifications }),
+    ...routes,
+  });
   const answer = globalThis.fetch;
   const streams = [];
   globalThis.fetch = async (input, init) => {
@@ -44,7 +47,9 @@ function serverWith(notifications, routes = {}) {
     const waiting = [];
     let wake = () => {};
     const send = (event, data = {}) => {
-      waiting.push(...Buffer.from(`event: ${event}\ndata: ${JSON.stringify(data)}\n\n`));
+      waiting.push(
+        ...Buffer.from(`event: ${event}\ndata: ${JSON.stringify(data)}\n\n`),
+      );
       wake();
     };
     async function read() {
@@ -93,19 +98,29 @@ it('delivers each message once and in order, across a connection that dies in si
 });
 
 it('the background task raises Join, which a cancellation replaces and signing out clears', async () => {
-  const held = [message(), message({ flashRunId: USER.id, startsAt: '2020-01-01T00:00:00.000Z' })];
+  const held = [
+    message(),
+    message({ flashRunId: USER.id, startsAt: '2020-01-01T00:00:00.000Z' }),
+  ];
   serverWith(held);
   startPush({ standIns: false })();
-  expect(registerTaskAsync).toHaveBeenCalledWith('inbox', { minimumInterval: 15 });
-  const showing = () => [...device.showing.values()].map(({ content }) => content);
+  expect(registerTaskAsync).toHaveBeenCalledWith('inbox', {
+    minimumInterval: 15,
+  });
+  const showing = () =>
+    [...device.showing.values()].map(({ content }) => content);
 
   await definedTasks.inbox();
   expect(showing()).toMatchObject([{ title: 'Flash run: 한강 loop' }]);
-  expect(device.categories.get(showing()[0].categoryIdentifier)).toMatchObject([{ buttonTitle: 'Join' }]);
+  expect(device.categories.get(showing()[0].categoryIdentifier)).toMatchObject([
+    { buttonTitle: 'Join' },
+  ]);
 
   held.unshift(message({ kind: 'flash_run_cancelled' }));
   await definedTasks.inbox();
-  expect(showing().map(content => [content.title, content.categoryIdentifier])).toEqual([['Cancelled: 한강 loop', undefined]]);
+  expect(
+    showing().map(content => [content.title, content.categoryIdentifier]),
+  ).toEqual([['Cancelled: 한강 loop', undefined]]);
 
   await endSession();
   await pass(0);
@@ -113,7 +128,12 @@ it('the background task raises Join, which a cancellation replaces and signing o
 });
 
 it('shows a cancelled rental, and only refreshes for a kind that it does not know', async () => {
-  const rental = { kind: 'rental_cancelled', rentalId: RUN_ID, title: 'Kiosk', text: 'Flooded' };
+  const rental = {
+    kind: 'rental_cancelled',
+    rentalId: RUN_ID,
+    title: 'Kiosk',
+    text: 'Flooded',
+  };
   const held = [message({ kind: 'from_the_future' })];
   serverWith(held);
   queryClient.setQueryData(['anything'], 1);
@@ -122,7 +142,9 @@ it('shows a cancelled rental, and only refreshes for a kind that it does not kno
   expect(queryClient.getQueryState(['anything']).isInvalidated).toBe(true);
   held.unshift(message(rental));
   await definedTasks.inbox();
-  expect([...device.showing.values()]).toMatchObject([{ content: { title: 'Kiosk cancelled your rental', body: 'Flooded' } }]);
+  expect([...device.showing.values()]).toMatchObject([
+    { content: { title: 'Kiosk cancelled your rental', body: 'Flooded' } },
+  ]);
 });
 
 it('one tap on the system notification’s Join joins', async () => {
@@ -131,7 +153,9 @@ it('one tap on the system notification’s Join joins', async () => {
   });
   await renderApp();
   await pass(100);
-  await act(async () => device.respond([...device.showing.values()][0], 'join'));
+  await act(async () =>
+    device.respond([...device.showing.values()][0], 'join'),
+  );
   expect(await screen.findByText('You joined 한강 loop')).toBeTruthy();
   expect(calls.filter(({ route }) => route.endsWith('/join'))).toHaveLength(1);
 });
@@ -140,7 +164,11 @@ it('with the stand-ins a timer raises both kinds, and a refused Join says why', 
   AppState.currentState = 'active';
   serverWith([], {
     'GET /config': { standIns: true, providers: {} },
-    [`POST /flash-runs/${RUN_ID}/join`]: refusal(409, 'full', 'This flash run is full.'),
+    [`POST /flash-runs/${RUN_ID}/join`]: refusal(
+      409,
+      'full',
+      'This flash run is full.',
+    ),
   });
   await renderApp();
   await pass(100);

@@ -15,7 +15,8 @@ export const timerGateway = {
   fire(message: Message, afterMs = 1000): void {
     setTimeout(() => {
       const createdAt = new Date().toISOString();
-      if (isRegistered) handlers.tell({ ...message, id: randomUUID(), createdAt });
+      if (isRegistered)
+        handlers.tell({ ...message, id: randomUUID(), createdAt });
     }, afterMs);
   },
 } satisfies PushGateway & Record<'fire', unknown>;

@@ -14,17 +14,37 @@ export type CrewsRoutes = {
   FlashRunCreate: { crewId: string };
   Post: { id: string };
   /** With no crew it asks which one. */
-  PostCompose: { crewId?: string; runId?: string; courseId?: string } | undefined;
+  PostCompose:
+    { crewId?: string; runId?: string; courseId?: string } | undefined;
 };
 
 export const crewsArea: Area<CrewsRoutes> = {
   Watcher: PushWatcher,
   screens: {
     Crew: { scene: CrewScene, title: t => t('Crew'), path: 'crews/:id' },
-    CrewCreate: { scene: CrewCreateScene, title: t => t('New crew'), path: 'new-crew', modal: true },
-    FlashRun: { scene: FlashRunScene, title: t => t('Flash run'), path: 'flash-runs/:id' },
-    FlashRunCreate: { scene: FlashRunCreateScene, title: t => t('New flash run'), path: 'crews/:crewId/new-flash-run', modal: true },
+    CrewCreate: {
+      scene: CrewCreateScene,
+      title: t => t('New crew'),
+      path: 'new-crew',
+      modal: true,
+    },
+    FlashRun: {
+      scene: FlashRunScene,
+      title: t => t('Flash run'),
+      path: 'flash-runs/:id',
+    },
+    FlashRunCreate: {
+      scene: FlashRunCreateScene,
+      title: t => t('New flash run'),
+      path: 'crews/:crewId/new-flash-run',
+      modal: true,
+    },
     Post: { scene: PostScene, title: t => t('Crew post'), path: 'posts/:id' },
-    PostCompose: { scene: PostComposeScene, title: t => t('New post'), path: 'post', modal: true },
+    PostCompose: {
+      scene: PostComposeScene,
+      title: t => t('New post'),
+      path: 'post',
+      modal: true,
+    },
   },
 };

@@ -32,9 +32,21 @@ export function PostCard({ post, onDelete, whole = false }: Props) {
   return (
     <View
       role="article"
-      style={{ marginBottom: space.s, backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border }}
+      style={{
+        marginBottom: space.s,
+        backgroundColor: colors.surface,
+        borderBottomWidth: 1,
+        borderColor: colors.border,
+      }}
     >
-      <View style={{ flexDirection: 'row', alignItems: 'center', minHeight: touch, paddingLeft: space.m }}>
+      <View
+        style={{
+          flexDirection: 'row',
+          alignItems: 'center',
+          minHeight: touch,
+          paddingLeft: space.m,
+        }}
+      >
         <Text bold style={{ flex: 1 }}>
           {name}
           {'  '}
@@ -43,13 +55,26 @@ export function PostCard({ post, onDelete, whole = false }: Props) {
           </Text>
         </Text>
         {onDelete && (
-          <IconButton icon="trash-outline" color="muted" label={t('Delete the post by {{name}}', { name })} onPress={onDelete} />
+          <IconButton
+            icon="trash-outline"
+            color="muted"
+            label={t('Delete the post by {{name}}', { name })}
+            onPress={onDelete}
+          />
         )}
       </View>
-      <View style={{ paddingHorizontal: space.m, paddingBottom: whole ? space.m : 0, gap: space.s }}>
+      <View
+        style={{
+          paddingHorizontal: space.m,
+          paddingBottom: whole ? space.m : 0,
+          gap: space.s,
+        }}
+      >
         {text ? <Text selectable>{text}</Text> : null}
         {!text && !run && !course && photoKeys.length === 0 && (
-          <Text color="muted">{t('What this post shared is no longer available.')}</Text>
+          <Text color="muted">
+            {t('What this post shared is no longer available.')}
+          </Text>
         )}
         {photoKeys.length > 0 && (
           <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -2 }}>
@@ -60,11 +85,18 @@ export function PostCard({ post, onDelete, whole = false }: Props) {
                 accessible={false}
                 tabIndex={-1}
                 onPress={whole ? undefined : open}
-                style={({ pressed }) => ({ width: isGrid ? '50%' : '100%', padding: 2, opacity: pressed && !whole ? 0.7 : 1 })}
+                style={({ pressed }) => ({
+                  width: isGrid ? '50%' : '100%',
+                  padding: 2,
+                  opacity: pressed && !whole ? 0.7 : 1,
+                })}
               >
                 <Photo
                   photoKey={key}
-                  label={t('Photo {{number}} by {{name}}', { number: i + 1, name })}
+                  label={t('Photo {{number}} by {{name}}', {
+                    number: i + 1,
+                    name,
+                  })}
                   aspectRatio={whole ? undefined : 4 / 3}
                 />
               </Pressable>
@@ -73,13 +105,22 @@ export function PostCard({ post, onDelete, whole = false }: Props) {
         )}
         {run && <SharedRun run={run} whole={whole} />}
       </View>
-      {course && <AttachedCourse course={course} onPress={() => navigation.navigate('CourseDetail', { id: course.id })} />}
+      {course && (
+        <AttachedCourse
+          course={course}
+          onPress={() => navigation.navigate('CourseDetail', { id: course.id })}
+        />
+      )}
       {!whole && (
         <Button
           small
           kind="link"
           icon="chatbubble-outline"
-          label={post.commentCount ? t('{{count}} comments', { count: post.commentCount }) : t('Comment')}
+          label={
+            post.commentCount
+              ? t('{{count}} comments', { count: post.commentCount })
+              : t('Comment')
+          }
           onPress={open}
           style={{ alignSelf: 'flex-start', marginLeft: space.s }}
         />

@@ -21,9 +21,15 @@ export function Photo({ photoKey, label, aspectRatio }: Props) {
   const { colors, radius } = useTheme();
   const [ownRatio, setOwnRatio] = useState(4 / 3);
   const [hasFailed, setHasFailed] = useState(false);
-  const { data: token } = useQuery({ queryKey: ['session-token'], queryFn: readSessionToken });
+  const { data: token } = useQuery({
+    queryKey: ['session-token'],
+    queryFn: readSessionToken,
+  });
   const source = useMemo(
-    () => ({ uri: `${serverUrl}/media/${photoKey}`, headers: { authorization: `Bearer ${token}` } }),
+    () => ({
+      uri: `${serverUrl}/media/${photoKey}`,
+      headers: { authorization: `Bearer ${token}` },
+    }),
     [photoKey, token],
   );
 
@@ -39,15 +45,21 @@ export function Photo({ photoKey, label, aspectRatio }: Props) {
       }}
     >
       {hasFailed ? (
-        <IconButton icon="refresh" label={t('Load the photo again')} onPress={() => setHasFailed(false)} />
+        <IconButton
+          icon="refresh"
+          label={t('Load the photo again')}
+          onPress={() => setHasFailed(false)}
+        />
       ) : token ? (
         <Image
           accessible
-          alt={label}
+          accessibilityLabel={label}
           source={source}
           cachePolicy="memory"
           contentFit={aspectRatio ? 'cover' : 'contain'}
-          onLoad={({ source: { width, height } }) => setOwnRatio(Math.max(0.5, width / height))}
+          onLoad={({ source: { width, height } }) =>
+            setOwnRatio(Math.max(0.5, width / height))
+          }
           onError={() => setHasFailed(true)}
           style={{ width: '100%', height: '100%' }}
         />

@@ -22,7 +22,11 @@ export function SharedRun({ run, whole }: Props) {
   const format = useFormat();
   const { lines, longest, camera } = useMemo(
     () => ({
-      lines: run.lines.map((points, i): MapLine => ({ id: `stretch ${i}`, kind: 'route', points })),
+      lines: run.lines.map((points, i): MapLine => ({
+        id: `stretch ${i}`,
+        kind: 'route',
+        points,
+      })),
       longest: [...run.lines].sort((a, b) => b.length - a.length)[0],
       camera: run.lines.length > 0 && cameraAround(run.lines.flat()),
     }),
@@ -32,9 +36,17 @@ export function SharedRun({ run, whole }: Props) {
   return (
     <>
       {whole && camera && (
-        <RouteMap label={t('Map of the run, without its ends')} interactive={false} camera={camera} lines={lines} style={{ height: 220 }} />
+        <RouteMap
+          label={t('Map of the run, without its ends')}
+          interactive={false}
+          camera={camera}
+          lines={lines}
+          style={{ height: 220 }}
+        />
       )}
-      <View style={{ flexDirection: 'row', alignItems: 'center', gap: space.m }}>
+      <View
+        style={{ flexDirection: 'row', alignItems: 'center', gap: space.m }}
+      >
         {!whole && longest && <RoutePicture points={longest} />}
         <View style={{ flex: 1 }}>
           {run.course && (

@@ -5,7 +5,9 @@ import { api } from '~/lib/react-query/api';
 export function useDeletePost(onDeleted?: () => void) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const mutation = api.useMutation('delete', '/posts/{id}', { onSuccess: () => onDeleted?.() });
+  const mutation = api.useMutation('delete', '/posts/{id}', {
+    onSuccess: () => onDeleted?.(),
+  });
   async function ask(id: string) {
     const agreed = await confirm({
       title: t('Delete this post?'),

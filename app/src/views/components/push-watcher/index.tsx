@@ -38,11 +38,19 @@ function Watcher() {
     navigation.navigate('FlashRun', { id });
     // If it fails, the screen that has opened offers Join again, or says why not.
     if (action === JOIN_ACTION)
-      join.mutate({ params: { path: { id } } }, { onError: error => showToast(errorText(error)) });
+      join.mutate(
+        { params: { path: { id } } },
+        { onError: error => showToast(errorText(error)) },
+      );
   });
-  useEffect(() => localNotifications.onResponse(TOPIC, response => respond(response)), []);
+  useEffect(
+    () => localNotifications.onResponse(TOPIC, response => respond(response)),
+    [],
+  );
 
   // Nothing covers the next turn of a run.
   if (!notice || isRunning) return null;
-  return <Notice key={`${notice.flashRunId} ${notice.cancelled}`} notice={notice} />;
+  return (
+    <Notice key={`${notice.flashRunId} ${notice.cancelled}`} notice={notice} />
+  );
 }

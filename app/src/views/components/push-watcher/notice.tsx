@@ -46,7 +46,9 @@ export function Notice({ notice }: { notice: FlashRunNotice }) {
 
   const isMoot =
     hasStatus(error, 404) ||
-    (!cancelled && join.isIdle && (run?.status === 'cancelled' || run?.status === 'done'));
+    (!cancelled &&
+      join.isIdle &&
+      (run?.status === 'cancelled' || run?.status === 'done'));
   useEffect(() => {
     if (isMoot) dispatch(inbox.actions.dismissed(id));
   }, [isMoot, id, dispatch]);
@@ -54,7 +56,13 @@ export function Notice({ notice }: { notice: FlashRunNotice }) {
   const offersJoin = !cancelled && (!run || canJoin(run));
   return (
     <View
-      style={{ position: 'absolute', top: top + space.xs, left: space.s, right: space.s, pointerEvents: 'box-none' }}
+      style={{
+        position: 'absolute',
+        top: top + space.xs,
+        left: space.s,
+        right: space.s,
+        pointerEvents: 'box-none',
+      }}
     >
       <View
         role="alert"
@@ -78,9 +86,20 @@ export function Notice({ notice }: { notice: FlashRunNotice }) {
             navigation.navigate('FlashRun', { id });
           }}
           trailing={
-            <View style={{ flexDirection: 'row', alignItems: 'center', marginRight: -space.m }}>
+            <View
+              style={{
+                flexDirection: 'row',
+                alignItems: 'center',
+                marginRight: -space.m,
+              }}
+            >
               {offersJoin ? (
-                <Button small label={t('Join')} busy={join.isPending} onPress={() => join.mutate({ params: { path: { id } } })} />
+                <Button
+                  small
+                  label={t('Join')}
+                  busy={join.isPending}
+                  onPress={() => join.mutate({ params: { path: { id } } })}
+                />
               ) : (
                 <View>{run && !cancelled && <FlashRunTag run={run} />}</View>
               )}

@@ -8,7 +8,12 @@ import { SharePreview } from '../share-preview';
 import { Text } from '../text';
 
 export const useAttachedCourse = (id: string | null | undefined) =>
-  api.useQuery('get', '/courses/{id}', { params: { path: { id: id ?? '' } } }, { enabled: !!id });
+  api.useQuery(
+    'get',
+    '/courses/{id}',
+    { params: { path: { id: id ?? '' } } },
+    { enabled: !!id },
+  );
 
 interface Props {
   label: string;
@@ -22,15 +27,27 @@ interface Props {
 }
 
 /** The main button of a post or a flash run. A course of the user's own first passes its preview. */
-export function SendToCrew({ label, courseId, validate, onSend, busy, error }: Props) {
+export function SendToCrew({
+  label,
+  courseId,
+  validate,
+  onSend,
+  busy,
+  error,
+}: Props) {
   const userId = useUser()?.id;
-  const { data: course, error: courseError, refetch } = useAttachedCourse(courseId);
+  const {
+    data: course,
+    error: courseError,
+    refetch,
+  } = useAttachedCourse(courseId);
   const [previews, setPreviews] = useState(false);
   const [passedId, setPassedId] = useState<string>();
 
   async function press() {
     if (!(await validate())) return;
-    if (course && course.authorId === userId && course.id !== passedId) setPreviews(true);
+    if (course && course.authorId === userId && course.id !== passedId)
+      setPreviews(true);
     else onSend();
   }
 
@@ -42,7 +59,12 @@ export function SendToCrew({ label, courseId, validate, onSend, busy, error }: P
       ) : (
         <RetryBanner error={error} onRetry={press} />
       )}
-      <Button label={label} busy={busy} disabled={isWaiting} onPress={() => void press()} />
+      <Button
+        label={label}
+        busy={busy}
+        disabled={isWaiting}
+        onPress={() => void press()}
+      />
       {previews && course && (
         <Preview
           course={course}
@@ -67,9 +89,14 @@ interface PreviewProps {
 function Preview({ course, onPassed, onClose }: PreviewProps) {
   const { t } = useTranslation();
   const { id, polyline, elevations, taps = null, spots } = course;
-  const shape = useMemo(() => ({ polyline, elevations, taps, spots }), [polyline, elevations, taps, spots]);
+  const shape = useMemo(
+    () => ({ polyline, elevations, taps, spots }),
+    [polyline, elevations, taps, spots],
+  );
   // The trim is saved first, so that the crew never sees the whole line.
-  const trim = api.useMutation('patch', '/courses/{id}', { onSuccess: onPassed });
+  const trim = api.useMutation('patch', '/courses/{id}', {
+    onSuccess: onPassed,
+  });
   return (
     <SharePreview
       title={course.title}
@@ -78,7 +105,9 @@ function Preview({ course, onPassed, onClose }: PreviewProps) {
       confirmLabel={t('Share with the crew')}
       busy={trim.isPending}
       onClose={onClose}
-      onConfirm={body => (body ? trim.mutate({ params: { path: { id } }, body }) : onPassed())}
+      onConfirm={body =>
+        body ? trim.mutate({ params: { path: { id } }, body }) : onPassed()
+      }
     >
       <MutationBanner mutation={trim} />
       <Text size="small" color="muted">

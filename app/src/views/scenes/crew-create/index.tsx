@@ -27,7 +27,10 @@ export function CrewCreateScene() {
   const create = api.useMutation('post', '/crews');
   const submit = handleSubmit(crew => create.mutate({ body: { id, ...crew } }));
 
-  useDiscardQuestion(!!formState.dirtyFields.name && !create.isSuccess, t('Discard this crew?'));
+  useDiscardQuestion(
+    !!formState.dirtyFields.name && !create.isSuccess,
+    t('Discard this crew?'),
+  );
   useEffect(() => {
     if (create.isSuccess) navigation.replace('Crew', { id });
   }, [create.isSuccess, navigation, id]);
@@ -38,7 +41,11 @@ export function CrewCreateScene() {
       footer={
         <>
           <RetryBanner error={create.error} onRetry={submit} />
-          <Button label={t('Create crew')} busy={create.isPending} onPress={() => void submit()} />
+          <Button
+            label={t('Create crew')}
+            busy={create.isPending}
+            onPress={() => void submit()}
+          />
         </>
       }
     >
@@ -70,7 +77,9 @@ export function CrewCreateScene() {
           render={({ field: { value, onChange }, fieldState: { error } }) => (
             <PlacePicker
               label={t('Where the crew runs')}
-              hint={t('Everyone can see this pin, so choose a park or a square, not your home.')}
+              hint={t(
+                'Everyone can see this pin, so choose a park or a square, not your home.',
+              )}
               error={error && t('Tap the map to place the pin.')}
               value={value}
               onChange={onChange}

@@ -26,13 +26,27 @@ export function Feed({ crew }: { crew: Crew }) {
         renderItem={post => (
           <PostCard
             post={post}
-            onDelete={userId === post.authorId || userId === crew.leaderId ? () => void deletion.ask(post.id) : undefined}
+            onDelete={
+              userId === post.authorId || userId === crew.leaderId
+                ? () => void deletion.ask(post.id)
+                : undefined
+            }
           />
         )}
         bottomRoom={ADD_BUTTON_ROOM}
-        empty={<EmptyState icon="chatbubbles-outline" title={t('No posts yet')} text={t('Tell the crew about a run, with up to four photos.')} />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('No posts yet')}
+            text={t('Tell the crew about a run, with up to four photos.')}
+          />
+        }
       />
-      <AddButton icon="create" label={t('Write a post')} onPress={() => navigation.navigate('PostCompose', { crewId: crew.id })} />
+      <AddButton
+        icon="create"
+        label={t('Write a post')}
+        onPress={() => navigation.navigate('PostCompose', { crewId: crew.id })}
+      />
     </>
   );
 }

@@ -35,14 +35,25 @@ export function FlashRuns({ crew }: { crew: Crew }) {
         renderItem={run => (
           <Row
             run={run}
-            isJoining={join.isPending && join.variables.params.path.id === run.id}
+            isJoining={
+              join.isPending && join.variables.params.path.id === run.id
+            }
             onJoin={() => join.mutate({ params: { path: { id: run.id } } })}
           />
         )}
         bottomRoom={ADD_BUTTON_ROOM}
-        empty={<EmptyState icon="flash-outline" title={t('No flash runs coming up')} text={t('Open one, and the crew is notified.')} />}
+        empty={
+          <EmptyState
+            icon="flash-outline"
+            title={t('No flash runs coming up')}
+            text={t('Open one, and the crew is notified.')}
+          />
+        }
       />
-      <AddButton label={t('Open a flash run')} onPress={() => navigation.navigate('FlashRunCreate', { crewId })} />
+      <AddButton
+        label={t('Open a flash run')}
+        onPress={() => navigation.navigate('FlashRunCreate', { crewId })}
+      />
     </>
   );
 }
@@ -74,7 +85,13 @@ function Row({ run, isJoining, onJoin }: RowProps) {
       onPress={() => navigation.navigate('FlashRun', { id })}
       trailing={
         canJoin(run) ? (
-          <Button small label={t('Join')} accessibilityLabel={t('Join {{title}}', { title })} busy={isJoining} onPress={onJoin} />
+          <Button
+            small
+            label={t('Join')}
+            accessibilityLabel={t('Join {{title}}', { title })}
+            busy={isJoining}
+            onPress={onJoin}
+          />
         ) : (
           <FlashRunTag run={run} />
         )

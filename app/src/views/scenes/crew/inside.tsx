@@ -28,14 +28,18 @@ export function Inside({ crew }: { crew: Crew }) {
 
   const askToLeave = useEffectEvent(async () => {
     const consequences = [
-      t('You give up your places in its flash runs, and those that you host are cancelled. Your posts stay.'),
+      t(
+        'You give up your places in its flash runs, and those that you host are cancelled. Your posts stay.',
+      ),
       isLeader && t('The longest-standing member becomes the leader.'),
     ];
     const agreed = await confirm({
       title: t('Leave {{name}}?', { name: crew.name }),
       message:
         crew.memberCount === 1
-          ? t('You are its only member, so the crew and its feed will be deleted.')
+          ? t(
+              'You are its only member, so the crew and its feed will be deleted.',
+            )
           : consequences.filter(Boolean).join(' '),
       label: t('Leave'),
       destructive: true,
@@ -45,14 +49,20 @@ export function Inside({ crew }: { crew: Crew }) {
   useEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <IconButton icon="exit-outline" color="onBrand" label={t('Leave crew')} onPress={() => void askToLeave()} />
+        <IconButton
+          icon="exit-outline"
+          color="onBrand"
+          label={t('Leave crew')}
+          onPress={() => void askToLeave()}
+        />
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, t]);
 
   const feed = { name: 'feed', label: t('Feed'), Panel: Feed };
-  const manage = t('Manage') + (crew.pendingCount ? ` (${crew.pendingCount})` : '');
+  const manage =
+    t('Manage') + (crew.pendingCount ? ` (${crew.pendingCount})` : '');
   const tabs = [
     feed,
     { name: 'flash-runs', label: t('Flash runs'), Panel: FlashRuns },
@@ -63,7 +73,11 @@ export function Inside({ crew }: { crew: Crew }) {
 
   return (
     <View style={{ flex: 1 }}>
-      <TabStrip tabs={tabs} chosen={name} onChoose={chosen => navigation.setParams({ tab: chosen })} />
+      <TabStrip
+        tabs={tabs}
+        chosen={name}
+        onChoose={chosen => navigation.setParams({ tab: chosen })}
+      />
       <MutationBanner mutation={leave} />
       <PermissionBanner whenDenied={name === 'flash-runs'} />
       <Panel crew={crew} />

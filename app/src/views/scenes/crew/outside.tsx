@@ -21,17 +21,30 @@ export function Outside({ crew }: { crew: Crew }) {
 
   const footer =
     crew.myStatus === 'removed' ? (
-      <Banner text={t('You were removed from this crew. Only its leader can let you back in.')} />
+      <Banner
+        text={t(
+          'You were removed from this crew. Only its leader can let you back in.',
+        )}
+      />
     ) : crew.myStatus === 'pending' ? (
       <>
         <Banner icon="hourglass-outline" text={t('Waiting for approval')} />
         <MutationBanner mutation={withdraw} />
-        <Button kind="outline" label={t('Withdraw my request')} busy={withdraw.isPending} onPress={() => withdraw.mutate(call)} />
+        <Button
+          kind="outline"
+          label={t('Withdraw my request')}
+          busy={withdraw.isPending}
+          onPress={() => withdraw.mutate(call)}
+        />
       </>
     ) : (
       <>
         <MutationBanner mutation={join} />
-        <Button label={isOpen ? t('Join crew') : t('Ask to join')} busy={join.isPending} onPress={() => join.mutate(call)} />
+        <Button
+          label={isOpen ? t('Join crew') : t('Ask to join')}
+          busy={join.isPending}
+          onPress={() => join.mutate(call)}
+        />
       </>
     );
 
@@ -51,7 +64,9 @@ export function Outside({ crew }: { crew: Crew }) {
           style={{ height: 220 }}
         />
         <Text>
-          {t('The feed, flash runs and ranking are for members. They will see your nickname, your tier and how far you run each month.')}
+          {t(
+            'The feed, flash runs and ranking are for members. They will see your nickname, your tier and how far you run each month.',
+          )}
         </Text>
       </Card>
     </Screen>

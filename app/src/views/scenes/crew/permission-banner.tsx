@@ -10,11 +10,20 @@ export function PermissionBanner({ whenDenied }: { whenDenied: boolean }) {
     return (
       <Banner
         {...look}
-        text={t('Allow notifications to hear of flash runs while the app is in the background.')}
+        text={t(
+          'Allow notifications to hear of flash runs while the app is in the background.',
+        )}
         action={{ label: t('Allow'), onPress: () => void ask() }}
       />
     );
   if (permission === 'denied' && whenDenied)
-    return <Banner {...look} text={t('Notifications are off, so new flash runs show only in the app.')} />;
+    return (
+      <Banner
+        {...look}
+        text={t(
+          'Notifications are off, so new flash runs show only in the app.',
+        )}
+      />
+    );
   return null;
 }

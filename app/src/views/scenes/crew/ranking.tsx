@@ -31,7 +31,8 @@ export function Ranking({ crew }: { crew: Crew }) {
     PAGED,
   );
   const page = ranking.data?.pages[0];
-  const monthOf = (time: Date | string) => formatInTimeZone(time, crew.timeZone, 'yyyy-MM');
+  const monthOf = (time: Date | string) =>
+    formatInTimeZone(time, crew.timeZone, 'yyyy-MM');
   const thisMonth = monthOf(new Date());
   const month = chosen ?? page?.month ?? thisMonth;
   const mine = page?.mine;
@@ -62,13 +63,23 @@ export function Ranking({ crew }: { crew: Crew }) {
               onPress={() => setChosen(shiftMonth(month, 1))}
             />
           </View>
-          <Text centred size="small" color="muted" style={{ paddingHorizontal: space.m, paddingBottom: space.s }}>
-            {t('{{hosted}} points for a flash run hosted, once it is done; {{joined}} for one joined; {{km}} a kilometre. Distance breaks ties.', POINTS)}
+          <Text
+            centred
+            size="small"
+            color="muted"
+            style={{ paddingHorizontal: space.m, paddingBottom: space.s }}
+          >
+            {t(
+              '{{hosted}} points for a flash run hosted, once it is done; {{joined}} for one joined; {{km}} a kilometre. Distance breaks ties.',
+              POINTS,
+            )}
           </Text>
           {mine && mine.rank > RANKS_IN_VIEW && (
             <>
               <Row row={mine} isMine />
-              <SectionHeader title={t('{{count}} members', { count: crew.memberCount })} />
+              <SectionHeader
+                title={t('{{count}} members', { count: crew.memberCount })}
+              />
             </>
           )}
         </>

@@ -11,10 +11,22 @@ interface Props {
 export function TabStrip({ tabs, chosen, onChoose }: Props) {
   const { colors, space, touch, column } = useTheme();
   return (
-    <View style={{ backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border }}>
+    <View
+      style={{
+        backgroundColor: colors.surface,
+        borderBottomWidth: 1,
+        borderColor: colors.border,
+      }}
+    >
       <View
         role="tablist"
-        style={{ flexDirection: 'row', flexWrap: 'wrap', width: '100%', maxWidth: column, alignSelf: 'center' }}
+        style={{
+          flexDirection: 'row',
+          flexWrap: 'wrap',
+          width: '100%',
+          maxWidth: column,
+          alignSelf: 'center',
+        }}
       >
         {tabs.map(({ name, label }) => (
           <Pressable

@@ -17,7 +17,8 @@ import { ShowMore } from '~/views/components/show-more';
 import { CrewRow } from './row';
 
 /** About 100 m, which is all that a list of crews needs to know. */
-const roughly = (degrees: number | undefined) => degrees && Number(degrees.toFixed(3));
+const roughly = (degrees: number | undefined) =>
+  degrees && Number(degrees.toFixed(3));
 
 export function CrewsScene() {
   const { t } = useTranslation();
@@ -50,7 +51,15 @@ export function CrewsScene() {
       <SectionHeader
         title={at ? t('Near you') : t('Near your home area')}
         trailing={
-          !at && <Button small kind="link" label={t('Use my location')} busy={isLocating} onPress={() => void locate()} />
+          !at && (
+            <Button
+              small
+              kind="link"
+              label={t('Use my location')}
+              busy={isLocating}
+              onPress={() => void locate()}
+            />
+          )
         }
       />
     </>
@@ -58,7 +67,14 @@ export function CrewsScene() {
 
   return (
     <View style={{ flex: 1 }}>
-      <View style={{ width: '100%', maxWidth: column, alignSelf: 'center', padding: space.s }}>
+      <View
+        style={{
+          width: '100%',
+          maxWidth: column,
+          alignSelf: 'center',
+          padding: space.s,
+        }}
+      >
         <Input
           bare
           label={t('Search crews')}
@@ -77,14 +93,24 @@ export function CrewsScene() {
           refetch: () => Promise.all([found.refetch(), mine.refetch()]),
         }}
         header={q ? <SectionHeader title={t('Results')} /> : header}
-        itemsOf={page => page.crews.filter(({ myStatus }) => q || !myStatus || myStatus === 'removed')}
+        itemsOf={page =>
+          page.crews.filter(
+            ({ myStatus }) => q || !myStatus || myStatus === 'removed',
+          )
+        }
         keyOf={crew => crew.id}
         renderItem={crew => <CrewRow crew={crew} />}
         bottomRoom={ADD_BUTTON_ROOM}
         empty={
           <EmptyState
             icon="people-outline"
-            title={q ? t('No crew has that name') : myCrews.length ? t('No other crews nearby') : t('No crews nearby yet')}
+            title={
+              q
+                ? t('No crew has that name')
+                : myCrews.length
+                  ? t('No other crews nearby')
+                  : t('No crews nearby yet')
+            }
             text={t('Search by name, or start a crew of your own.')}
           />
         }

@@ -5,7 +5,11 @@ import { useUser } from '~/hooks/use-user';
 import type { Crew } from '~/lib/react-query/crew-types';
 import { ListRow } from '~/views/components/list-row';
 
-export function CrewRow({ crew }: { crew: Crew & { distanceM?: number | null } }) {
+export function CrewRow({
+  crew,
+}: {
+  crew: Crew & { distanceM?: number | null };
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -16,14 +20,19 @@ export function CrewRow({ crew }: { crew: Crew & { distanceM?: number | null } }
     isLeader && t('Leader'),
     pendingCount && t('{{count}} requests to join', { count: pendingCount }),
     myStatus === 'pending' && t('Waiting for approval'),
-    !myStatus && (crew.joinMode === 'open' ? t('Open to all') : t('By approval')),
+    !myStatus &&
+      (crew.joinMode === 'open' ? t('Open to all') : t('By approval')),
   ];
   return (
     <ListRow
       icon={myStatus === 'active' ? 'people' : 'people-outline'}
       title={crew.name}
       subtitle={facts.filter(Boolean).join(' · ')}
-      value={distanceM == null ? undefined : format.distance(distanceM, distanceM < 20_000 ? 1 : 0)}
+      value={
+        distanceM == null
+          ? undefined
+          : format.distance(distanceM, distanceM < 20_000 ? 1 : 0)
+      }
       onPress={() => navigation.navigate('Crew', { id })}
     />
   );

@@ -20,8 +20,16 @@ export function CourseSheet({ onChoose, onClose }: Props) {
   const userId = useUser()?.id;
   const firstFew = { params: { query: { limit: 10 } } };
   const lists = [
-    { title: t('My courses'), query: api.useInfiniteQuery('get', '/me/courses', firstFew, PAGED), empty: t('Courses that you create show here.') },
-    { title: t('Saved courses'), query: api.useInfiniteQuery('get', '/me/saved-courses', firstFew, PAGED), empty: t('Save a public course to choose it here.') },
+    {
+      title: t('My courses'),
+      query: api.useInfiniteQuery('get', '/me/courses', firstFew, PAGED),
+      empty: t('Courses that you create show here.'),
+    },
+    {
+      title: t('Saved courses'),
+      query: api.useInfiniteQuery('get', '/me/saved-courses', firstFew, PAGED),
+      empty: t('Save a public course to choose it here.'),
+    },
   ];
   return (
     <Sheet visible flush title={t('Choose a course')} onClose={onClose}>
@@ -32,9 +40,20 @@ export function CourseSheet({ onChoose, onClose }: Props) {
             {({ pages }) => {
               const shareable = pages
                 .flatMap(page => page.courses)
-                .filter(course => !course.hidden && (course.visibility === 'public' || course.authorId === userId));
+                .filter(
+                  course =>
+                    !course.hidden &&
+                    (course.visibility === 'public' ||
+                      course.authorId === userId),
+                );
               if (shareable.length === 0) return <ListRow title={empty} />;
-              return shareable.map(course => <CourseRow key={course.id} course={course} onPress={() => onChoose(course.id)} />);
+              return shareable.map(course => (
+                <CourseRow
+                  key={course.id}
+                  course={course}
+                  onPress={() => onChoose(course.id)}
+                />
+              ));
             }}
           </QueryView>
           <ShowMore query={query} />

@@ -1,6 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { canStartAt, flashRunSchema, type FlashRunInput } from '@route-crew/core/crew/flash-run';
-import { typedPaceSPerKm, typedTimeOfDay } from '@route-crew/core/crew/typed-times';
+import {
+  canStartAt,
+  flashRunSchema,
+  type FlashRunInput,
+} from '@route-crew/core/crew/flash-run';
+import {
+  typedPaceSPerKm,
+  typedTimeOfDay,
+} from '@route-crew/core/crew/typed-times';
 import { pointSchema } from '@route-crew/core/geo/point';
 import { typedNumber } from '@route-crew/core/text/typed-number';
 import type { Units } from '@route-crew/core/text/units';
@@ -33,25 +40,27 @@ const formSchema = (units: Units) =>
       courseId: z.string().nullable(),
       pace: z
         .string()
-        .transform((text): number | null | undefined => typedPaceSPerKm(text, units))
+        .transform((text): number | null | undefined =>
+          typedPaceSPerKm(text, units),
+        )
         .pipe(paceSPerKm),
       cap: z.string().transform(typedNumber).pipe(cap),
     })
-    .transform(
-      ({ start, meet, pace, ...rest }): FlashRunInput => ({
-        ...rest,
-        startsAt: start,
-        meetLat: meet.lat,
-        meetLng: meet.lng,
-        paceSPerKm: pace,
-      }),
-    );
+    .transform(({ start, meet, pace, ...rest }): FlashRunInput => ({
+      ...rest,
+      startsAt: start,
+      meetLat: meet.lat,
+      meetLng: meet.lng,
+      paceSPerKm: pace,
+    }));
 
 export const dayOf = (date: Date) => format(date, 'yyyy-MM-dd');
 
 export function useFlashRunForm() {
   const { units } = useSettings();
-  const [soon] = useState(() => roundToNearestMinutes(addHours(new Date(), 1), { nearestTo: 30 }));
+  const [soon] = useState(() =>
+    roundToNearestMinutes(addHours(new Date(), 1), { nearestTo: 30 }),
+  );
   return useForm({
     resolver: zodResolver(formSchema(units)),
     defaultValues: {

@@ -29,11 +29,16 @@ export function FlashRunCreateScene() {
   const { control, handleSubmit, setValue, formState } = useFlashRunForm();
   const courseId = useWatch({ control, name: 'courseId' });
   const course = useAttachedCourse(courseId).data;
-  const crew = api.useQuery('get', '/crews/{crewId}', { params: { path: { crewId } } }).data;
+  const crew = api.useQuery('get', '/crews/{crewId}', {
+    params: { path: { crewId } },
+  }).data;
   const create = api.useMutation('post', '/flash-runs');
   const { paceSPerKm: paces } = FLASH_RUN_LIMITS;
 
-  useDiscardQuestion(Object.keys(formState.dirtyFields).length > 0 && !create.isSuccess, t('Discard this flash run?'));
+  useDiscardQuestion(
+    Object.keys(formState.dirtyFields).length > 0 && !create.isSuccess,
+    t('Discard this flash run?'),
+  );
   useEffect(() => {
     if (!create.isSuccess) return;
     showToast(t('Published. The crew has been notified.'));
@@ -47,19 +52,45 @@ export function FlashRunCreateScene() {
         <SendToCrew
           label={t('Publish flash run')}
           courseId={courseId}
-          validate={() => new Promise(resolve => void handleSubmit(() => resolve(true), () => resolve(false))())}
-          onSend={() => void handleSubmit(run => create.mutate({ body: { id, crewId, ...run } }))()}
+          validate={() =>
+            new Promise(
+              resolve =>
+                void handleSubmit(
+                  () => resolve(true),
+                  () => resolve(false),
+                )(),
+            )
+          }
+          onSend={() =>
+            void handleSubmit(run =>
+              create.mutate({ body: { id, crewId, ...run } }),
+            )()
+          }
           busy={create.isPending}
           error={create.error}
         />
       }
     >
       <Card>
-        <FormInput control={control} name="title" label={t('Title')} invalid={t('Use {{min}} to {{max}} characters.', FLASH_RUN_LIMITS.title)} />
+        <FormInput
+          control={control}
+          name="title"
+          label={t('Title')}
+          invalid={t(
+            'Use {{min}} to {{max}} characters.',
+            FLASH_RUN_LIMITS.title,
+          )}
+        />
         <Controller
           control={control}
           name="start"
-          render={({ field, fieldState }) => <StartField value={field.value} onChange={field.onChange} isInvalid={fieldState.invalid} />}
+          render={({ field, fieldState }) => (
+            <StartField
+              value={field.value}
+              onChange={field.onChange}
+              isInvalid={fieldState.invalid}
+            />
+          )}
         />
         <Controller
           control={control}
@@ -70,7 +101,11 @@ export function FlashRunCreateScene() {
               marker="meeting"
               height={220}
               near={course?.start ?? crew?.area}
-              lines={course && [{ id: 'course', kind: 'route', points: course.polyline }]}
+              lines={
+                course && [
+                  { id: 'course', kind: 'route', points: course.polyline },
+                ]
+              }
               error={error && t('Tap the map to place the pin.')}
               value={value}
               onChange={onChange}
@@ -78,23 +113,45 @@ export function FlashRunCreateScene() {
           )}
         />
         <Field label={t('Course (optional)')}>
-          <Button kind="outline" icon="map-outline" label={course?.title ?? t('Choose a course')} onPress={() => setPicksCourse(true)} />
-          {courseId && <Button small kind="link" label={t('Run without a course')} onPress={() => setValue('courseId', null)} />}
+          <Button
+            kind="outline"
+            icon="map-outline"
+            label={course?.title ?? t('Choose a course')}
+            onPress={() => setPicksCourse(true)}
+          />
+          {courseId && (
+            <Button
+              small
+              kind="link"
+              label={t('Run without a course')}
+              onPress={() => setValue('courseId', null)}
+            />
+          )}
         </Field>
         <FormInput
           control={control}
           name="pace"
           inputMode="decimal"
-          label={format.units === 'km' ? t('Target pace per km (optional)') : t('Target pace per mile (optional)')}
+          label={
+            format.units === 'km'
+              ? t('Target pace per km (optional)')
+              : t('Target pace per mile (optional)')
+          }
           hint={t('Minutes and seconds, such as 6:30 or 630.')}
-          invalid={t('Enter minutes and seconds, from {{min}} to {{max}}.', { min: format.pace(paces.min), max: format.pace(paces.max) })}
+          invalid={t('Enter minutes and seconds, from {{min}} to {{max}}.', {
+            min: format.pace(paces.min),
+            max: format.pace(paces.max),
+          })}
         />
         <FormInput
           control={control}
           name="cap"
           inputMode="numeric"
           label={t('Most runners, you included')}
-          invalid={t('Enter a number from {{min}} to {{max}}.', FLASH_RUN_LIMITS.cap)}
+          invalid={t(
+            'Enter a number from {{min}} to {{max}}.',
+            FLASH_RUN_LIMITS.cap,
+          )}
         />
       </Card>
       {picksCourse && (

@@ -28,7 +28,14 @@ export function StartField({ value, onChange, isInvalid }: Props) {
   const today = new Date();
   const day = format.day(parseISO(value.day));
   return (
-    <Field label={t('Starts')} error={isInvalid ? t('Enter a time that is still to come, such as 19:30.') : undefined}>
+    <Field
+      label={t('Starts')}
+      error={
+        isInvalid
+          ? t('Enter a time that is still to come, such as 19:30.')
+          : undefined
+      }
+    >
       <View style={{ flexDirection: 'row', gap: space.s }}>
         <Button
           kind="outline"

@@ -9,7 +9,8 @@ import { Button } from '~/views/components/button';
 import { canJoin } from '~/views/components/flash-run-state';
 import { MutationBanner } from '~/views/components/retry-banner';
 
-export const hasActions = ({ status }: FlashRun) => status !== 'done' && status !== 'cancelled';
+export const hasActions = ({ status }: FlashRun) =>
+  status !== 'done' && status !== 'cancelled';
 
 export function Actions({ run }: { run: FlashRun }) {
   const { t } = useTranslation();
@@ -33,27 +34,51 @@ export function Actions({ run }: { run: FlashRun }) {
   }
 
   if (run.status === 'started') {
-    const start = { flashRunId: run.id, ...(run.courseId && { courseId: run.courseId }) };
-    return <Button icon="play" label={t('Start my run')} onPress={() => navigation.navigate('RunStart', start)} />;
+    const start = {
+      flashRunId: run.id,
+      ...(run.courseId && { courseId: run.courseId }),
+    };
+    return (
+      <Button
+        icon="play"
+        label={t('Start my run')}
+        onPress={() => navigation.navigate('RunStart', start)}
+      />
+    );
   }
   if (isHost)
     return (
       <>
         <MutationBanner mutation={cancel} />
-        <Button kind="danger" label={t('Cancel flash run')} busy={cancel.isPending} onPress={() => void askToCancel()} />
+        <Button
+          kind="danger"
+          label={t('Cancel flash run')}
+          busy={cancel.isPending}
+          onPress={() => void askToCancel()}
+        />
       </>
     );
   if (run.joined)
     return (
       <>
         <MutationBanner mutation={leave} />
-        <Button kind="outline" label={t('Give up my place')} busy={leave.isPending} onPress={() => leave.mutate(call)} />
+        <Button
+          kind="outline"
+          label={t('Give up my place')}
+          busy={leave.isPending}
+          onPress={() => leave.mutate(call)}
+        />
       </>
     );
   return (
     <>
       <MutationBanner mutation={join} />
-      <Button label={t('Join')} disabled={!canJoin(run)} busy={join.isPending} onPress={() => join.mutate(call)} />
+      <Button
+        label={t('Join')}
+        disabled={!canJoin(run)}
+        busy={join.isPending}
+        onPress={() => join.mutate(call)}
+      />
     </>
   );
 }

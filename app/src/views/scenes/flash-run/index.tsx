@@ -27,25 +27,48 @@ export function FlashRunScene() {
   const shown = hasStatus(query.error, 404) ? undefined : query.data;
 
   return (
-    <Screen onRefresh={query.refetch} footer={shown && hasActions(shown) && <Actions run={shown} />}>
+    <Screen
+      onRefresh={query.refetch}
+      footer={shown && hasActions(shown) && <Actions run={shown} />}
+    >
       <QueryView
         query={query}
-        missing={<EmptyState icon="flash-outline" title={t('This flash run is not available')} text={t('Only the members of its crew can see it.')} />}
+        missing={
+          <EmptyState
+            icon="flash-outline"
+            title={t('This flash run is not available')}
+            text={t('Only the members of its crew can see it.')}
+          />
+        }
       >
         {run => {
           const { course, joinedCount, cap } = run;
           const at: LatLng = [run.meetLat, run.meetLng];
           return (
             <>
-              <View style={{ padding: space.m, gap: space.s, backgroundColor: colors.surface }}>
+              <View
+                style={{
+                  padding: space.m,
+                  gap: space.s,
+                  backgroundColor: colors.surface,
+                }}
+              >
                 <Text role="heading" bold size="title">
                   {run.title}
                 </Text>
                 <FlashRunTag run={run} />
                 <Stats
                   items={[
-                    { label: t('Starts'), value: format.dayAndTime(run.startsAt) },
-                    { label: t('Target pace'), value: run.paceSPerKm ? format.pace(run.paceSPerKm) : t('Any pace') },
+                    {
+                      label: t('Starts'),
+                      value: format.dayAndTime(run.startsAt),
+                    },
+                    {
+                      label: t('Target pace'),
+                      value: run.paceSPerKm
+                        ? format.pace(run.paceSPerKm)
+                        : t('Any pace'),
+                    },
                   ]}
                 />
               </View>
@@ -54,14 +77,43 @@ export function FlashRunScene() {
                 label={t('Meeting point')}
                 camera={{ centre: at, zoom: 15 }}
                 offerPaths={false}
-                lines={course ? [{ id: 'course', kind: 'route', points: course.thumbnail }] : []}
-                markers={[{ id: 'meeting', kind: 'meeting', at, label: t('Meet here') }]}
+                lines={
+                  course
+                    ? [
+                        {
+                          id: 'course',
+                          kind: 'route',
+                          points: course.thumbnail,
+                        },
+                      ]
+                    : []
+                }
+                markers={[
+                  { id: 'meeting', kind: 'meeting', at, label: t('Meet here') },
+                ]}
                 style={{ height: 220 }}
               />
-              {course && <AttachedCourse course={course} onPress={() => navigation.navigate('CourseDetail', { id: course.id })} />}
-              <SectionHeader title={t('{{joinedCount}} of {{cap}} runners', { joinedCount, cap })} />
+              {course && (
+                <AttachedCourse
+                  course={course}
+                  onPress={() =>
+                    navigation.navigate('CourseDetail', { id: course.id })
+                  }
+                />
+              )}
+              <SectionHeader
+                title={t('{{joinedCount}} of {{cap}} runners', {
+                  joinedCount,
+                  cap,
+                })}
+              />
               {run.runners.map(({ id, nickname }) => (
-                <ListRow key={id} icon="person-outline" title={nickname ?? t('Runner')} value={id === run.hostId ? t('Host') : undefined} />
+                <ListRow
+                  key={id}
+                  icon="person-outline"
+                  title={nickname ?? t('Runner')}
+                  value={id === run.hostId ? t('Host') : undefined}
+                />
               ))}
             </>
           );

@@ -28,10 +28,14 @@ export function PostComposeScene() {
   const [text, setText] = useState('');
   const [photoUris, setPhotoUris] = useState<string[]>([]);
   const [wasTried, setWasTried] = useState(false);
-  const picker = usePhotoPicker(uris => setPhotoUris(held => [...held, ...uris]));
+  const picker = usePhotoPicker(uris =>
+    setPhotoUris(held => [...held, ...uris]),
+  );
   const send = useSendPost();
 
-  const crews = mine.data?.pages.flatMap(page => page.crews).filter(crew => crew.myStatus === 'active');
+  const crews = mine.data?.pages
+    .flatMap(page => page.crews)
+    .filter(crew => crew.myStatus === 'active');
   const crewId = chosenId ?? (crews?.length === 1 ? crews[0]?.id : undefined);
   const hasInput = text.trim() !== '' || photoUris.length > 0;
   const isEmpty = !hasInput && !runId && !courseId;
@@ -49,7 +53,10 @@ export function PostComposeScene() {
         icon="people-outline"
         title={t('You are not in a crew yet')}
         text={t('Join or create one, and you can post to its feed.')}
-        action={{ label: t('Find a crew'), onPress: () => navigation.popTo('Home', { screen: 'Crews' }) }}
+        action={{
+          label: t('Find a crew'),
+          onPress: () => navigation.popTo('Home', { screen: 'Crews' }),
+        }}
       />
     );
 
@@ -64,8 +71,12 @@ export function PostComposeScene() {
             setWasTried(true);
             return !!crewId && !isEmpty;
           }}
-          onSend={() => crewId && send.mutate({ crewId, text, photoUris, runId, courseId })}
-          busy={send.isPending || picker.isPending}
+          onSend={() =>
+            crewId && send.mutate({ crewId, text, photoUris, runId, courseId })
+          }
+          busy={
+            send.isPending || picker.isPending || (!crewId && mine.isLoading)
+          }
           error={send.error}
         />
       }
@@ -77,7 +88,10 @@ export function PostComposeScene() {
               <>
                 <ChipChoice
                   label={t('Crew')}
-                  options={(crews ?? []).map(({ id, name }) => ({ value: id, label: name }))}
+                  options={(crews ?? []).map(({ id, name }) => ({
+                    value: id,
+                    label: name,
+                  }))}
                   error={wasTried && !crewId ? t('Choose a crew.') : undefined}
                   value={crewId}
                   onChange={setChosenId}
@@ -92,7 +106,11 @@ export function PostComposeScene() {
           label={t('Your post')}
           maxLength={MAX_POST_LENGTH}
           hint={`${text.length} / ${MAX_POST_LENGTH}`}
-          error={wasTried && isEmpty ? t('Write something or add a photo.') : undefined}
+          error={
+            wasTried && isEmpty
+              ? t('Write something or add a photo.')
+              : undefined
+          }
           readOnly={send.isPending}
           value={text}
           onChangeText={setText}
@@ -102,7 +120,9 @@ export function PostComposeScene() {
           <Banner
             tone="brand"
             icon="walk"
-            text={t('Your run is attached. The crew sees its distance, time and pace, and its route without the parts near the start and finish.')}
+            text={t(
+              'Your run is attached. The crew sees its distance, time and pace, and its route without the parts near the start and finish.',
+            )}
           />
         )}
         {course && <AttachedCourse course={course} />}

@@ -32,15 +32,31 @@ export function PhotoField({ uris, picker, onRemove, disabled }: Props) {
     picker.isError || picker.data?.unreadable
       ? t('A file could not be read as a photo, and was left out.')
       : picker.data?.tooMany
-        ? t('A post holds {{perPost}} photos, so the rest were left out.', { perPost })
+        ? t('A post holds {{perPost}} photos, so the rest were left out.', {
+            perPost,
+          })
         : undefined;
 
   return (
-    <Field label={t('Photos')} hint={t('Up to {{perPost}}. Where they were taken is removed.', { perPost })} error={error}>
+    <Field
+      label={t('Photos')}
+      hint={t('Up to {{perPost}}. Where they were taken is removed.', {
+        perPost,
+      })}
+      error={error}
+    >
       <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -2 }}>
         {uris.map((uri, i) => (
-          <View key={uri} style={{ width: '50%', aspectRatio: 4 / 3, padding: 2 }}>
-            <Image source={{ uri }} cachePolicy="none" alt={t('Photo {{number}}', { number: i + 1 })} style={{ flex: 1, borderRadius: radius }} />
+          <View
+            key={uri}
+            style={{ width: '50%', aspectRatio: 4 / 3, padding: 2 }}
+          >
+            <Image
+              source={{ uri }}
+              cachePolicy="none"
+              accessibilityLabel={t('Photo {{number}}', { number: i + 1 })}
+              style={{ flex: 1, borderRadius: radius }}
+            />
             <IconButton
               raised
               icon="close"

@@ -25,7 +25,8 @@ export function CommentForm({ postId }: { postId: string }) {
   });
   const isValid = commentSchema.safeParse({ text }).success;
   const send = () => {
-    if (isValid && !add.isPending) add.mutate({ params: { path: { postId } }, body: { id, text } });
+    if (isValid && !add.isPending)
+      add.mutate({ params: { path: { postId } }, body: { id, text } });
   };
   useDiscardQuestion(text.trim() !== '', t('Discard this comment?'));
 
@@ -44,7 +45,13 @@ export function CommentForm({ postId }: { postId: string }) {
           onSubmitEditing={send}
           style={{ flex: 1 }}
         />
-        <Button small label={t('Send')} disabled={!isValid} busy={add.isPending} onPress={send} />
+        <Button
+          small
+          label={t('Send')}
+          disabled={!isValid}
+          busy={add.isPending}
+          onPress={send}
+        />
       </View>
     </>
   );

@@ -20,16 +20,31 @@ export function Comments({ postId, mayDelete }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
-  const query = api.useInfiniteQuery('get', '/posts/{postId}/comments', { params: { path: { postId } } }, PAGED);
+  const query = api.useInfiniteQuery(
+    'get',
+    '/posts/{postId}/comments',
+    { params: { path: { postId } } },
+    PAGED,
+  );
   const deletion = api.useMutation('delete', '/comments/{id}');
   async function askToDelete(id: string) {
-    const question = { title: t('Delete this comment?'), label: t('Delete'), destructive: true };
+    const question = {
+      title: t('Delete this comment?'),
+      label: t('Delete'),
+      destructive: true,
+    };
     if (await confirm(question)) deletion.mutate({ params: { path: { id } } });
   }
 
   return (
     <>
-      <SectionHeader title={query.data?.pages[0]?.comments.length === 0 ? t('No comments yet') : t('Comments')} />
+      <SectionHeader
+        title={
+          query.data?.pages[0]?.comments.length === 0
+            ? t('No comments yet')
+            : t('Comments')
+        }
+      />
       <MutationBanner mutation={deletion} />
       <QueryView query={query}>
         {({ pages }) =>
@@ -44,7 +59,12 @@ export function Comments({ postId, mayDelete }: Props) {
                   subtitle={format.dayAndTime(createdAt)}
                   trailing={
                     mayDelete(author.id) && (
-                      <IconButton icon="trash-outline" color="muted" label={t('Delete the comment by {{name}}', { name })} onPress={() => void askToDelete(id)} />
+                      <IconButton
+                        icon="trash-outline"
+                        color="muted"
+                        label={t('Delete the comment by {{name}}', { name })}
+                        onPress={() => void askToDelete(id)}
+                      />
                     )
                   }
                 >

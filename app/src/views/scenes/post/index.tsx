@@ -18,25 +18,50 @@ export function PostScene() {
   const navigation = useNavigation();
   const { id } = useParams<'Post'>();
   const userId = useUser()?.id;
-  const query = api.useQuery('get', '/posts/{id}', { params: { path: { id } } });
+  const query = api.useQuery('get', '/posts/{id}', {
+    params: { path: { id } },
+  });
   const crewId = query.data?.crewId ?? '';
-  const crew = api.useQuery('get', '/crews/{crewId}', { params: { path: { crewId } } }, { enabled: !!crewId }).data;
+  const crew = api.useQuery(
+    'get',
+    '/crews/{crewId}',
+    { params: { path: { crewId } } },
+    { enabled: !!crewId },
+  ).data;
   const deletion = useDeletePost(() => navigation.goBack());
-  const mayDelete = (authorId: string) => userId === authorId || userId === crew?.leaderId;
+  const mayDelete = (authorId: string) =>
+    userId === authorId || userId === crew?.leaderId;
 
   return (
     <Screen
       onRefresh={() => queryClient.invalidateQueries()}
-      footer={query.data && !hasStatus(query.error, 404) && <CommentForm postId={id} />}
+      footer={
+        query.data &&
+        !hasStatus(query.error, 404) && <CommentForm postId={id} />
+      }
     >
       <MutationBanner mutation={deletion.mutation} />
       <QueryView
         query={query}
-        missing={<EmptyState icon="chatbubbles-outline" title={t('This post is not available')} text={t('It was deleted, or is for the members of another crew.')} />}
+        missing={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('This post is not available')}
+            text={t('It was deleted, or is for the members of another crew.')}
+          />
+        }
       >
         {post => (
           <>
-            <PostCard whole post={post} onDelete={mayDelete(post.authorId) ? () => void deletion.ask(id) : undefined} />
+            <PostCard
+              whole
+              post={post}
+              onDelete={
+                mayDelete(post.authorId)
+                  ? () => void deletion.ask(id)
+                  : undefined
+              }
+            />
             <Comments postId={id} mayDelete={mayDelete} />
           </>
         )}

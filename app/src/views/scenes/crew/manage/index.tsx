@@ -11,7 +11,9 @@ import { Posts } from './posts';
 export function Manage({ crew }: { crew: Crew }) {
   const { t } = useTranslation();
   const { space, column } = useTheme();
-  const [shown, setShown] = useState<MemberStatus | 'posts'>(crew.pendingCount ? 'pending' : 'active');
+  const [shown, setShown] = useState<MemberStatus | 'posts'>(
+    crew.pendingCount ? 'pending' : 'active',
+  );
   const lists = [
     { name: 'pending', label: t('Join requests') },
     { name: 'active', label: t('Members') },
@@ -34,7 +36,13 @@ export function Manage({ crew }: { crew: Crew }) {
         }}
       >
         {lists.map(({ name, label }) => (
-          <Chip key={name} role="radio" label={label} selected={name === shown} onPress={() => setShown(name)} />
+          <Chip
+            key={name}
+            role="radio"
+            label={label}
+            selected={name === shown}
+            onPress={() => setShown(name)}
+          />
         ))}
       </View>
       {shown === 'posts' ? (

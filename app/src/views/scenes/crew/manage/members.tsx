@@ -15,7 +15,13 @@ import { PagedList } from '~/views/components/paged-list';
 import { MutationBanner } from '~/views/components/retry-banner';
 import { Tag } from '~/views/components/tag';
 
-export function Members({ crew, status }: { crew: Crew; status: MemberStatus }) {
+export function Members({
+  crew,
+  status,
+}: {
+  crew: Crew;
+  status: MemberStatus;
+}) {
   const { t } = useTranslation();
   const { space } = useTheme();
   const format = useFormat();
@@ -28,7 +34,10 @@ export function Members({ crew, status }: { crew: Crew; status: MemberStatus }) 
     { params: { path: { crewId }, query: { status } } },
     { ...PAGED, refetchInterval: status === 'pending' && CREW_POLL_MS },
   );
-  const approve = api.useMutation('post', '/crews/{crewId}/members/{userId}/approve');
+  const approve = api.useMutation(
+    'post',
+    '/crews/{crewId}/members/{userId}/approve',
+  );
   const remove = api.useMutation('delete', '/crews/{crewId}/members/{userId}');
 
   function actionsFor({ userId, role }: Member, name: string) {
@@ -37,22 +46,52 @@ export function Members({ crew, status }: { crew: Crew; status: MemberStatus }) 
     const askToRemove = async () => {
       const agreed = await confirm({
         title: t('Remove {{name}}?', { name }),
-        message: t('They cannot rejoin unless you let them back in. Flash runs that they host are cancelled.'),
+        message: t(
+          'They cannot rejoin unless you let them back in. Flash runs that they host are cancelled.',
+        ),
         label: t('Remove from crew'),
         destructive: true,
       });
       if (agreed) remove.mutate(call);
     };
     if (status === 'active')
-      return <Button small kind="danger" label={t('Remove from crew')} accessibilityLabel={t('Remove {{name}} from the crew', { name })} onPress={() => void askToRemove()} />;
+      return (
+        <Button
+          small
+          kind="danger"
+          label={t('Remove from crew')}
+          accessibilityLabel={t('Remove {{name}} from the crew', { name })}
+          onPress={() => void askToRemove()}
+        />
+      );
     if (status === 'removed')
-      return <Button small kind="outline" label={t('Let back in')} accessibilityLabel={t('Let {{name}} back in', { name })} onPress={() => approve.mutate(call)} />;
+      return (
+        <Button
+          small
+          kind="outline"
+          label={t('Let back in')}
+          accessibilityLabel={t('Let {{name}} back in', { name })}
+          onPress={() => approve.mutate(call)}
+        />
+      );
     // Declining someone who has just been approved would remove them.
     const disabled = approve.isPending || members.isRefetching;
     return (
       <View style={{ flexDirection: 'row', gap: space.s }}>
-        <Button small kind="link" disabled={disabled} label={t('Decline')} accessibilityLabel={t('Decline {{name}}', { name })} onPress={() => remove.mutate(call)} />
-        <Button small label={t('Approve')} accessibilityLabel={t('Approve {{name}}', { name })} onPress={() => approve.mutate(call)} />
+        <Button
+          small
+          kind="link"
+          disabled={disabled}
+          label={t('Decline')}
+          accessibilityLabel={t('Decline {{name}}', { name })}
+          onPress={() => remove.mutate(call)}
+        />
+        <Button
+          small
+          label={t('Approve')}
+          accessibilityLabel={t('Approve {{name}}', { name })}
+          onPress={() => approve.mutate(call)}
+        />
       </View>
     );
   }
@@ -75,7 +114,16 @@ export function Members({ crew, status }: { crew: Crew; status: MemberStatus }) 
             />
           );
         }}
-        empty={<EmptyState icon="person-outline" title={status === 'pending' ? t('Nobody is waiting') : t('Nobody has been removed')} />}
+        empty={
+          <EmptyState
+            icon="person-outline"
+            title={
+              status === 'pending'
+                ? t('Nobody is waiting')
+                : t('Nobody has been removed')
+            }
+          />
+        }
       />
     </>
   );

@@ -30,12 +30,22 @@ export function Posts({ crewId }: { crewId: string }) {
               subtitle={`${name} · ${format.dayAndTime(createdAt)}`}
               onPress={() => navigation.navigate('Post', { id })}
               trailing={
-                <Button small kind="danger" label={t('Delete')} accessibilityLabel={t('Delete the post by {{name}}', { name })} onPress={() => void deletion.ask(id)} />
+                <Button
+                  small
+                  kind="danger"
+                  label={t('Delete')}
+                  accessibilityLabel={t('Delete the post by {{name}}', {
+                    name,
+                  })}
+                  onPress={() => void deletion.ask(id)}
+                />
               }
             />
           );
         }}
-        empty={<EmptyState icon="chatbubbles-outline" title={t('No posts yet')} />}
+        empty={
+          <EmptyState icon="chatbubbles-outline" title={t('No posts yet')} />
+        }
       />
     </>
   );
