@@ -1,6 +1,6 @@
 import { spotInputSchema } from '@route-crew/core/course/spot';
 import { z } from 'zod';
-import { maybeSignedInOrWatch, signedIn } from '../express/endpoints.ts';
+import { maybeSignedIn, signedIn } from '../express/endpoints.ts';
 import { nextCursorSchema, pageQuery } from '../lib/paging.ts';
 import { listOwnSpots, spotsInBox } from '../lib/spots/find.ts';
 import { createSpot, deleteSpot } from '../lib/spots/write.ts';
@@ -21,7 +21,7 @@ export const removeSpot = signedIn.buildVoid({
   handler: ({ input, ctx }) => deleteSpot(ctx.db, ctx.user.id, input.id),
 });
 
-export const getSpots = maybeSignedInOrWatch.build({
+export const getSpots = maybeSignedIn.build({
   summary: 'Up to 200 spots in a box, nearest its middle first',
   input: z.object({ bbox: bboxInput }),
   output: listOutput,
