@@ -29,6 +29,8 @@ export function LibreMap(props: TileMapProps) {
   const { goal, label, lines, markers, interactive, onStatus } = props;
   const palette = useMapPalette();
   const container = useRef<HTMLDivElement>(null);
+  /** Whether the move under way is the user's. */
+  const held = useRef(false);
   const [map, setMap] = useState<Map>();
 
   const firstCamera = useEffectEvent(() => cameraOf(props.look));
@@ -68,14 +70,14 @@ export function LibreMap(props: TileMapProps) {
       press([lngLat.lat, lngLat.wrap().lng]);
     });
 
-    let held = false;
     created.on('movestart', ({ originalEvent }) => {
-      held = !!originalEvent;
-      if (held) grab();
+      // A wheel's first notch comes without its event.
+      held.current = !!originalEvent || created.scrollZoom.isZooming();
+      if (held.current) grab();
     });
     created.on('moveend', () => {
-      if (held) release(lookOf(created));
-      held = false;
+      if (held.current) release(lookOf(created));
+      held.current = false;
     });
 
     return () => {
@@ -86,6 +88,7 @@ export function LibreMap(props: TileMapProps) {
 
   useEffect(() => {
     if (!map) return;
+    held.current = false;
     const near = map.getBounds().contains(cameraOf(goal).center);
     if (goal.animated && near) map.easeTo({ ...cameraOf(goal), duration: 350 });
     else map.jumpTo(cameraOf(goal));
