@@ -53,7 +53,7 @@ test('acceptance check 4: a cue is spoken before each turn, and the finish at th
   await runner.runTo();
   expect((await spoken(page)).at(-1)).toBe('You have finished the course.');
   await expect(
-    page.getByText('Recording goes on until you end the run.'),
+    page.getByText('Course finished. Still recording.'),
   ).toBeVisible();
 });
 
@@ -253,7 +253,13 @@ test('signing out in mid-run stops nothing, and the run waits for its own accoun
   await page.getByLabel('Email').fill(account.email);
   await page.getByLabel('Password', { exact: true }).fill(account.password);
   await press(page, 'Sign in');
-  await page.getByRole('tab', { name: 'Run' }).click();
+  await expect
+    .poll(
+      async () =>
+        await page.evaluate(() => localStorage.getItem('session-token')),
+    )
+    .toBeTruthy();
+  await page.goto(`${server.url}/app/me/runs`);
   await expect(
     page.getByRole('button', { name: /^Free run.*1\.(49|50) km.*\+10 XP/ }),
   ).toBeVisible();

@@ -59,7 +59,7 @@ export function nextStep(
   if (state === 'finished')
     return {
       kind: 'finished',
-      text: t('Course finished. Recording goes on until you end the run.'),
+      text: t('Course finished. Still recording.'),
     };
   if (wayToCourse) {
     const direction = compassNames(t)[wayToCourse.compass];
@@ -68,7 +68,7 @@ export function nextStep(
       ? {
           kind: state,
           distance,
-          text: t('Off course. It is to the {{direction}}.', { direction }),
+          text: t('Off course. Head {{direction}}.', { direction }),
         }
       : {
           kind: 'approaching',
