@@ -8,6 +8,7 @@ import {
   type Sketch,
   type StraightReason,
 } from './sketch.ts';
+import { cutSpur } from './spurs.ts';
 
 /**
  * The two taps of a pending leg. An answer names these and not a leg's number,
@@ -35,9 +36,8 @@ export function fillGap(sketch: Sketch, [from, to]: Gap, answer: Leg): Sketch {
     if (joins(i, i + 1)) return answer;
     return joins(i + 1, i) ? reverseLeg(answer) : leg;
   });
-  return legs.some((leg, i) => leg !== sketch.legs[i])
-    ? { ...sketch, legs }
-    : sketch;
+  const ends = legs.flatMap((leg, i) => (leg === sketch.legs[i] ? [] : [i, i + 1]));
+  return ends.length > 0 ? ends.reduce(cutSpur, { ...sketch, legs }) : sketch;
 }
 
 /** For an author who cannot wait for the paths. */

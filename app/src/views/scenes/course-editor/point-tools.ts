@@ -61,8 +61,8 @@ export function pointTools(
           }
         : {
             icon: 'git-branch-outline',
-            label: t('Snap this leg to paths'),
-            caption: t('Snap leg'),
+            label: t('Reroute this leg along paths'),
+            caption: t('Reroute'),
           }),
       disabled: legs.length === 0,
       onPress: () => edit(last => redrawLeg(last, leg, isSnapped)),

@@ -62,13 +62,11 @@ export function Proposals({ maker, loops }: Props) {
           flexDirection: 'row',
           flexWrap: 'wrap',
           justifyContent: 'flex-end',
-          columnGap: space.m,
+          columnGap: space.s,
         }}
       >
-        <Button
-          small
-          kind="link"
-          label={t('Try another')}
+        <Button small kind="link" label={t('Cancel')} onPress={maker.close} />
+<Button small kind="link" label={t('Adjust')}
           onPress={maker.askAgain}
         />
         <Button

@@ -11,33 +11,34 @@ const THUMB = 24;
 
 interface Props {
   label: string;
+  /** The slider stands for the course, so the finish is cut from its right. */
+  fromRight?: boolean;
   cutM: number;
   lengthM: number;
   onChange: (cutM: number) => void;
 }
 
 /** How much to cut from one end: roughly by sliding, and exactly with the buttons. */
-export function CutSlider({ label, cutM, lengthM, onChange }: Props) {
+export function CutSlider({ label, fromRight, cutM, lengthM, onChange }: Props) {
   const { t } = useTranslation();
   const { colors, touch } = useTheme();
   const format = useFormat();
   const [trackWidth, setTrackWidth] = useState(0);
   const text = cutM < 1000 ? format.shortDistance(cutM) : format.distance(cutM);
-  const left = (cutM / (lengthM || 1)) * trackWidth;
+  const cutWidth = (cutM / (lengthM || 1)) * trackWidth;
+  const side = fromRight ? 'right' : 'left';
 
-  const slide = ({ nativeEvent }: GestureResponderEvent) =>
-    onChange(
-      Math.round(
-        (((nativeEvent.locationX - THUMB / 2) / trackWidth) * lengthM) / STEP_M,
-      ) * STEP_M,
-    );
+  function slide({ nativeEvent }: GestureResponderEvent) {
+    const share = (nativeEvent.locationX - THUMB / 2) / trackWidth;
+    onChange(Math.round(((fromRight ? 1 - share : share) * lengthM) / STEP_M) * STEP_M);
+  }
 
   return (
     <View>
       <Text figures size="small">
         {label}: {text}
       </Text>
-      <View style={{ flexDirection: 'row', alignItems: 'center' }}>
+      <View style={{ flexDirection: fromRight ? 'row-reverse' : 'row', alignItems: 'center' }}>
         <IconButton
           icon="remove-circle-outline"
           label={t('{{label}}: less', { label })}
@@ -83,14 +84,12 @@ export function CutSlider({ label, cutM, lengthM, onChange }: Props) {
             }}
           >
             <View
-              style={{ width: left, height: 4, backgroundColor: colors.border }}
+              style={{ position: 'absolute', [side]: 0, width: cutWidth, height: 4, backgroundColor: colors.border }}
             />
           </View>
           <View
             style={{
-              position: 'absolute',
-              left,
-              width: THUMB,
+              position: 'absolute', [side]: cutWidth, width: THUMB,
               height: THUMB,
               borderRadius: THUMB / 2,
               backgroundColor: colors.brandFill,

@@ -22,7 +22,7 @@ export function TrimPanel({ trimming }: { trimming: Trimming }) {
       />
       <CutSlider
         label={t('Cut from the finish')}
-        cutM={endM}
+        fromRight cutM={endM}
         lengthM={lengthM}
         onChange={trimming.cutEnd}
       />
