@@ -64,6 +64,7 @@ export function useDescription(
     /** The last line's, until the answer for this one comes. */
     turns: query.data?.turns,
     surface: described?.surface ?? undefined,
+    canAsk,
     error: query.error,
     retry: query.refetch,
   };

@@ -29,6 +29,20 @@ export function closeLoop(sketch: Sketch, straight = false): Sketch {
   };
 }
 
+/** Starts at a tap. A loop keeps its whole way round, and any other line loses what came before. */
+export function startAt(sketch: Sketch, tap: number): Sketch {
+  const { taps, legs } = sketch;
+  if (!isLoop(sketch)) return trim(sketch, { fromM: tapAtM(traceSketch(sketch), tap), toM: Infinity });
+  return {
+    ...sketch,
+    taps: [...taps.slice(tap), ...taps.slice(1, tap + 1)],
+    legs: [...legs.slice(tap), ...legs.slice(0, tap)],
+  };
+}
+
+export const endAt = (sketch: Sketch, tap: number): Sketch =>
+  trim(sketch, { fromM: 0, toM: tapAtM(traceSketch(sketch), tap) });
+
 /** Returns to the start along the very same line. */
 export function outAndBack(sketch: Sketch): Sketch {
   const back = reverse(sketch);

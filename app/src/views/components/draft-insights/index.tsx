@@ -60,7 +60,7 @@ export function DraftInsights({
           onPress={() => onSpot(spot)}
         />
       ))}
-      <SectionHeader title={t('Voice cues')} />
+      {(description.canAsk || description.turns) && <SectionHeader title={t('Voice cues')} />}
       <RetryBanner error={description.error} onRetry={description.retry} />
       {description.turns ? (
         <CueList
@@ -69,7 +69,7 @@ export function DraftInsights({
           onSelect={onTurn}
         />
       ) : (
-        !description.error && <SkeletonRows />
+        description.canAsk && !description.error && <SkeletonRows />
       )}
     </>
   );

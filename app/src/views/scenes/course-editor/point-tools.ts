@@ -1,11 +1,10 @@
-import { closeLoop, trim } from '@route-crew/core/course/draft/edit-line';
+import { closeLoop, endAt, startAt } from '@route-crew/core/course/draft/edit-line';
 import {
   deleteTap,
   extend,
   redrawLeg,
 } from '@route-crew/core/course/draft/edit-taps';
 import { isLoop } from '@route-crew/core/course/draft/sketch';
-import { tapAtM } from '@route-crew/core/course/draft/trace';
 import type { TFunction } from 'i18next';
 import type { DraftEditing } from '~/hooks/use-course-draft';
 import type { Tool } from './toolbar';
@@ -14,13 +13,12 @@ import type { Drawing } from './use-drawing';
 /** What can be done with the selected point. */
 export function pointTools(
   { tap, inserted }: NonNullable<Drawing['selected']>,
-  { sketch, trace, edit, undo }: DraftEditing,
+  { sketch, edit, undo }: DraftEditing,
   { straight }: Drawing,
   t: TFunction,
 ): Tool[] {
   const { taps, legs } = sketch;
   const isEnd = tap === 0 || tap === legs.length;
-  const atM = tapAtM(trace, tap);
   // The leg that leads here, and for the start the one that leaves.
   const leg = Math.max(0, tap - 1);
   const isSnapped =
@@ -72,13 +70,13 @@ export function pointTools(
       label: t('Start here'),
       disabled: isEnd,
       onPress: () =>
-        edit(last => trim(last, { fromM: atM, toM: trace.line.lengthM })),
+        edit(last => startAt(last, tap)),
     },
     {
       icon: 'flag-outline',
       label: t('End here'),
       disabled: isEnd,
-      onPress: () => edit(last => trim(last, { fromM: 0, toM: atM })),
+      onPress: () => edit(last => endAt(last, tap)),
     },
     tap === 0 ? close : goHere,
   ];

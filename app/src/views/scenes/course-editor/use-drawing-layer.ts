@@ -12,6 +12,7 @@ import type {
   RouteMapProps,
 } from '~/views/components/map';
 import { distanceMarkers } from '~/views/components/map/course-markers';
+import { drawnPoints } from './drawn-points';
 import { handledTaps } from './handles';
 import type { Drawing } from './use-drawing';
 
@@ -76,7 +77,7 @@ export function useDrawingLayer(
   return {
     lines: trace.legLines.map(({ points }, leg) => {
       const kind = LINE_OF_LEG[sketch.legs[leg]!.kind];
-      return { id: String(leg), kind, points, arrows: kind === 'route' };
+      return { id: String(leg), kind, points: drawnPoints(points), arrows: kind === 'route' };
     }),
     markers: [...marks, ...spots, ...handles],
     onPress: drawing.pressMap,
