@@ -24,11 +24,12 @@ export const button = (page, name) =>
 const canvasOf = page =>
   page.getByLabel('Map to draw the course on').and(page.locator('canvas'));
 
+/** Until then a plain picture stands in, with markers of its own. */
+export const mapReady = page => expect(page.getByRole('region', { name: 'Map to draw the course on' })).toBeVisible();
+
 /** Where an offset from the middle of the editor's map lies on the page. */
 export async function onMap(page, [x, y]) {
-  await expect(
-    page.getByRole('region', { name: 'Map to draw the course on' }),
-  ).toBeVisible();
+    await mapReady(page);
   const box = await canvasOf(page).boundingBox();
   return [box.x + box.width / 2 + x, box.y + box.height / 2 + y];
 }
@@ -44,6 +45,7 @@ export async function middleOf(locator) {
 }
 
 export async function dragBy(page, locator, [dx, dy]) {
+  await mapReady(page);
   const [x, y] = await middleOf(locator);
   await page.mouse.move(x, y);
   await page.mouse.down();
