@@ -25,11 +25,14 @@ const canvasOf = page =>
   page.getByLabel('Map to draw the course on').and(page.locator('canvas'));
 
 /** Until then a plain picture stands in, with markers of its own. */
-export const mapReady = page => expect(page.getByRole('region', { name: 'Map to draw the course on' })).toBeVisible();
+export const mapReady = page =>
+  expect(
+    page.getByRole('region', { name: 'Map to draw the course on' }),
+  ).toBeVisible();
 
 /** Where an offset from the middle of the editor's map lies on the page. */
 export async function onMap(page, [x, y]) {
-    await mapReady(page);
+  await mapReady(page);
   const box = await canvasOf(page).boundingBox();
   return [box.x + box.width / 2 + x, box.y + box.height / 2 + y];
 }
@@ -46,8 +49,8 @@ export async function middleOf(locator) {
 
 export async function dragBy(page, locator, [dx, dy]) {
   await mapReady(page);
+  await locator.hover();
   const [x, y] = await middleOf(locator);
-  await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x + dx, y + dy, { steps: 5 });
   await page.mouse.up();

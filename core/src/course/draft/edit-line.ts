@@ -32,7 +32,11 @@ export function closeLoop(sketch: Sketch, straight = false): Sketch {
 /** Starts at a tap. A loop keeps its whole way round, and any other line loses what came before. */
 export function startAt(sketch: Sketch, tap: number): Sketch {
   const { taps, legs } = sketch;
-  if (!isLoop(sketch)) return trim(sketch, { fromM: tapAtM(traceSketch(sketch), tap), toM: Infinity });
+  if (!isLoop(sketch))
+    return trim(sketch, {
+      fromM: tapAtM(traceSketch(sketch), tap),
+      toM: Infinity,
+    });
   return {
     ...sketch,
     taps: [...taps.slice(tap), ...taps.slice(1, tap + 1)],

@@ -6,7 +6,12 @@ import { toPoint } from '../../geo/point.ts';
 import { at } from '../testing/lines.ts';
 import {
   append,
-  closeLoop, endAt, outAndBack, replaceLine, reverse, startAt,,
+  closeLoop,
+  endAt,
+  outAndBack,
+  replaceLine,
+  reverse,
+  startAt,
   trim,
 } from './edit-line.ts';
 import {
@@ -93,11 +98,18 @@ describe('a drawn line', () => {
   });
 
   it('is cut at a tap that is made its start or end, but a loop is only turned', () => {
-    expect(lineOf(startAt(sketch, 2))).toEqual(lineOf(drawn([300, 300], [600, 300], [600, 600])));
-    expect(lineOf(endAt(sketch, 2))).toEqual(lineOf(drawn([0, 0], [300, 0], [300, 300])));
+    expect(lineOf(startAt(sketch, 2))).toEqual(
+      lineOf(drawn([300, 300], [600, 300], [600, 600])),
+    );
+    expect(lineOf(endAt(sketch, 2))).toEqual(
+      lineOf(drawn([0, 0], [300, 0], [300, 300])),
+    );
     const loop = answered(closeLoop(sketch));
     const turned = startAt(loop, 2);
-    expect([turned.taps[0], turned.taps.at(-1)]).toEqual([loop.taps[2], loop.taps[2]]);
+    expect([turned.taps[0], turned.taps.at(-1)]).toEqual([
+      loop.taps[2],
+      loop.taps[2],
+    ]);
     expect(lengthOf(turned)).toBeCloseTo(lengthOf(loop));
   });
 

@@ -36,7 +36,9 @@ export function fillGap(sketch: Sketch, [from, to]: Gap, answer: Leg): Sketch {
     if (joins(i, i + 1)) return answer;
     return joins(i + 1, i) ? reverseLeg(answer) : leg;
   });
-  const ends = legs.flatMap((leg, i) => (leg === sketch.legs[i] ? [] : [i, i + 1]));
+  const ends = legs.flatMap((leg, i) =>
+    leg === sketch.legs[i] ? [] : [i, i + 1],
+  );
   return ends.length > 0 ? ends.reduce(cutSpur, { ...sketch, legs }) : sketch;
 }
 

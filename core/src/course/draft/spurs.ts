@@ -17,19 +17,37 @@ export function cutSpur(sketch: Sketch, tap: number): Sketch {
   if (cut === 0) return sketch;
 
   const legs = [...sketch.legs];
-  legs[tap - 1] = { ...before, points: before.points.slice(0, -cut), heights: before.heights && before.heights.slice(0, -cut) };
-  legs[tap] = { ...after, points: after.points.slice(cut), heights: after.heights && after.heights.slice(cut) };
-  return { ...sketch, legs, taps: sketch.taps.map((at, i) => (i === tap ? after.points[cut]! : at)) };
+  legs[tap - 1] = {
+    ...before,
+    points: before.points.slice(0, -cut),
+    heights: before.heights && before.heights.slice(0, -cut),
+  };
+  legs[tap] = {
+    ...after,
+    points: after.points.slice(cut),
+    heights: after.heights && after.heights.slice(cut),
+  };
+  return {
+    ...sketch,
+    legs,
+    taps: sketch.taps.map((at, i) => (i === tap ? after.points[cut]! : at)),
+  };
 }
 
 /** Of two lines that leave one point together. Zero unless they part within a spur's length. */
 function pointsBeforeFork(a: LatLng[], b: LatLng[]): number {
   if (!samePoint(a[0]!, b[0]!)) return 0;
   let sharedM = 0;
-  for (let i = 0; i + 1 < Math.min(a.length, b.length) && sharedM <= LONGEST_SPUR_M; i++) {
+  for (
+    let i = 0;
+    i + 1 < Math.min(a.length, b.length) && sharedM <= LONGEST_SPUR_M;
+    i++
+  ) {
     const [fork, nextA, nextB] = [a[i]!, a[i + 1]!, b[i + 1]!];
     if (!samePoint(nextA, nextB)) {
-      const apartDeg = wrapDegrees(bearingDeg(fork, nextA) - bearingDeg(fork, nextB));
+      const apartDeg = wrapDegrees(
+        bearingDeg(fork, nextA) - bearingDeg(fork, nextB),
+      );
       return Math.abs(apartDeg) >= LEAST_FORK_DEG ? i : 0;
     }
     sharedM += distanceM(fork, nextA);

@@ -60,7 +60,9 @@ export function DraftInsights({
           onPress={() => onSpot(spot)}
         />
       ))}
-      {(description.canAsk || description.turns) && <SectionHeader title={t('Voice cues')} />}
+      {(description.canAsk || description.turns) && (
+        <SectionHeader title={t('Voice cues')} />
+      )}
       <RetryBanner error={description.error} onRetry={description.retry} />
       {description.turns ? (
         <CueList

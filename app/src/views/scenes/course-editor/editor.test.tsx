@@ -14,7 +14,8 @@ import { renderApp, USER } from '~/testing/render-app';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const KEY = draftKey(USER.id, undefined);
-const GPX = '<gpx><trk><trkseg><trkpt lat="37.5" lon="127"/><trkpt lat="37.51" lon="127"/></trkseg></trk></gpx>';
+const GPX =
+  '<gpx><trk><trkseg><trkpt lat="37.5" lon="127"/><trkpt lat="37.51" lon="127"/></trkseg></trk></gpx>';
 const IMPORTED = /^Distance 1.11 km/;
 
 const launchWith = (url, user) => {
@@ -25,7 +26,8 @@ const launchWithFile = (uri, user) => {
   phone.files.set(uri, Buffer.from(GPX));
   return launchWith(uri, user);
 };
-const draftFiles = () => [...phone.files.keys()].filter(uri => uri.includes('course-drafts'));
+const draftFiles = () =>
+  [...phone.files.keys()].filter(uri => uri.includes('course-drafts'));
 const stored = () => waitFor(() => expect(draftFiles()).not.toEqual([]));
 
 beforeEach(async () => {
@@ -54,11 +56,15 @@ it('holds a file from another app until the author has signed in', async () => {
 
 it('refuses a picked file of over 5 MB, and one that cannot be read', async () => {
   phone.files.set('file:///cache/big.gpx', Buffer.alloc(5 * 1024 * 1024 + 1));
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///cache/big.gpx', name: 'big.gpx' }] });
+  getDocumentAsync.mockResolvedValueOnce({
+    assets: [{ uri: 'file:///cache/big.gpx', name: 'big.gpx' }],
+  });
   await launchWith('routecrew://editor?start=gpx');
   await screen.findByText(/over 5 MB/);
 
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///cache/gone.gpx', name: 'gone.gpx' }] });
+  getDocumentAsync.mockResolvedValueOnce({
+    assets: [{ uri: 'file:///cache/gone.gpx', name: 'gone.gpx' }],
+  });
   await fireEvent.press(screen.getByLabelText('Pick another file'));
   expect(await screen.findByText(/could not be opened/)).toBeTruthy();
 });
@@ -84,11 +90,16 @@ it('says so when the device is too full for the draft, and keeps it on screen', 
 
   phone.freeBytes = 1e9;
   await fireEvent.press(screen.getByLabelText('Out and back'));
-  await waitFor(() => expect(screen.queryByText(/This device could not save/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/This device could not save/)).toBeNull(),
+  );
 });
 
 it('sets aside a draft that it cannot read', async () => {
-  phone.files.set(`file:///documents/course-drafts/${KEY}`, Buffer.from('{"id":'));
+  phone.files.set(
+    `file:///documents/course-drafts/${KEY}`,
+    Buffer.from('{"id":'),
+  );
   expect(await loadDraft(KEY)).toBeNull();
   expect(draftFiles().some(uri => uri.endsWith('.unreadable'))).toBe(true);
 });

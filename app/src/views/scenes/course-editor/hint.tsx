@@ -1,6 +1,8 @@
 import { sketchProblem } from '@route-crew/core/course/draft/saved-shape';
 import { tapAtM } from '@route-crew/core/course/draft/trace';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { DraftEditing } from '~/hooks/use-course-draft';
 import type { Snapping } from '~/hooks/use-draft-answers';
 import { useFormat } from '~/hooks/use-format';
@@ -25,6 +27,7 @@ export function Hint({
 }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const [acknowledged, setAcknowledged] = useState<string>();
   const { taps, legs } = sketch;
   const cancel = (label: string) => ({ label, onPress: drawing.cancel });
 
@@ -88,7 +91,13 @@ export function Hint({
         : [],
     )
     .at(-1);
-  if (forced) return <Banner text={forced} />;
+  if (forced && forced !== acknowledged)
+    return (
+      <Banner
+        text={forced}
+        action={{ label: t('Got it'), onPress: () => setAcknowledged(forced) }}
+      />
+    );
   if (problem === 'too_short')
     return (
       <Banner tone="neutral" text={problemText(problem, format.units, t)} />
@@ -99,7 +108,10 @@ export function Hint({
     t('Tap where the course goes next.'),
     t('Drag a point to move it. Tap the line to add one.'),
   ][taps.length];
+  // A tap that obeys the lesson must reach the map beneath it.
   return lesson ? (
-    <Banner tone="neutral" icon="hand-left-outline" text={lesson} />
+    <View style={{ pointerEvents: 'none' }}>
+      <Banner tone="neutral" icon="hand-left-outline" text={lesson} />
+    </View>
   ) : null;
 }

@@ -11,7 +11,10 @@ export function CourseEditorScene() {
   useEffect(() => () => closeDraft(key), [key]);
   // From iOS 26 a swipe anywhere goes back, and would take over the sliders.
   const navigation = useNavigation();
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+  useEffect(
+    () => navigation.setOptions({ fullScreenGestureEnabled: false }),
+    [navigation],
+  );
   return (
     <QueryView query={opening}>
       {draft => <Editor key={key} draftKey={key} draft={draft} />}

@@ -42,6 +42,7 @@ export function EditorLayout({ map, notices, panel, extra }: Props) {
                 width: '100%',
                 maxWidth: column,
                 overflow: 'hidden',
+                pointerEvents: 'box-none',
                 borderRadius: radius,
                 boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
               }}

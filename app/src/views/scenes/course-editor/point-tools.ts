@@ -1,4 +1,8 @@
-import { closeLoop, endAt, startAt } from '@route-crew/core/course/draft/edit-line';
+import {
+  closeLoop,
+  endAt,
+  startAt,
+} from '@route-crew/core/course/draft/edit-line';
 import {
   deleteTap,
   extend,
@@ -69,8 +73,7 @@ export function pointTools(
       icon: 'play-outline',
       label: t('Start here'),
       disabled: isEnd,
-      onPress: () =>
-        edit(last => startAt(last, tap)),
+      onPress: () => edit(last => startAt(last, tap)),
     },
     {
       icon: 'flag-outline',

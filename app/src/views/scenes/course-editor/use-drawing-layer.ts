@@ -77,7 +77,12 @@ export function useDrawingLayer(
   return {
     lines: trace.legLines.map(({ points }, leg) => {
       const kind = LINE_OF_LEG[sketch.legs[leg]!.kind];
-      return { id: String(leg), kind, points: drawnPoints(points), arrows: kind === 'route' };
+      return {
+        id: String(leg),
+        kind,
+        points: drawnPoints(points),
+        arrows: kind === 'route',
+      };
     }),
     markers: [...marks, ...spots, ...handles],
     onPress: drawing.pressMap,

@@ -66,7 +66,10 @@ export function Proposals({ maker, loops }: Props) {
         }}
       >
         <Button small kind="link" label={t('Cancel')} onPress={maker.close} />
-<Button small kind="link" label={t('Adjust')}
+        <Button
+          small
+          kind="link"
+          label={t('Adjust')}
           onPress={maker.askAgain}
         />
         <Button

@@ -19,7 +19,13 @@ interface Props {
 }
 
 /** How much to cut from one end: roughly by sliding, and exactly with the buttons. */
-export function CutSlider({ label, fromRight, cutM, lengthM, onChange }: Props) {
+export function CutSlider({
+  label,
+  fromRight,
+  cutM,
+  lengthM,
+  onChange,
+}: Props) {
   const { t } = useTranslation();
   const { colors, touch } = useTheme();
   const format = useFormat();
@@ -30,7 +36,9 @@ export function CutSlider({ label, fromRight, cutM, lengthM, onChange }: Props) 
 
   function slide({ nativeEvent }: GestureResponderEvent) {
     const share = (nativeEvent.locationX - THUMB / 2) / trackWidth;
-    onChange(Math.round(((fromRight ? 1 - share : share) * lengthM) / STEP_M) * STEP_M);
+    onChange(
+      Math.round(((fromRight ? 1 - share : share) * lengthM) / STEP_M) * STEP_M,
+    );
   }
 
   return (
@@ -38,7 +46,12 @@ export function CutSlider({ label, fromRight, cutM, lengthM, onChange }: Props) 
       <Text figures size="small">
         {label}: {text}
       </Text>
-      <View style={{ flexDirection: fromRight ? 'row-reverse' : 'row', alignItems: 'center' }}>
+      <View
+        style={{
+          flexDirection: fromRight ? 'row-reverse' : 'row',
+          alignItems: 'center',
+        }}
+      >
         <IconButton
           icon="remove-circle-outline"
           label={t('{{label}}: less', { label })}
@@ -84,12 +97,20 @@ export function CutSlider({ label, fromRight, cutM, lengthM, onChange }: Props) 
             }}
           >
             <View
-              style={{ position: 'absolute', [side]: 0, width: cutWidth, height: 4, backgroundColor: colors.border }}
+              style={{
+                position: 'absolute',
+                [side]: 0,
+                width: cutWidth,
+                height: 4,
+                backgroundColor: colors.border,
+              }}
             />
           </View>
           <View
             style={{
-              position: 'absolute', [side]: cutWidth, width: THUMB,
+              position: 'absolute',
+              [side]: cutWidth,
+              width: THUMB,
               height: THUMB,
               borderRadius: THUMB / 2,
               backgroundColor: colors.brandFill,

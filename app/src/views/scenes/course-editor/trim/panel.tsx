@@ -22,7 +22,8 @@ export function TrimPanel({ trimming }: { trimming: Trimming }) {
       />
       <CutSlider
         label={t('Cut from the finish')}
-        fromRight cutM={endM}
+        fromRight
+        cutM={endM}
         lengthM={lengthM}
         onChange={trimming.cutEnd}
       />
