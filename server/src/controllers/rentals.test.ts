@@ -186,6 +186,15 @@ describe('expiry', () => {
     expect((await reread(body)).status).toBe('expired');
   });
 
+  test('frees the last pair for the very next request', async () => {
+    await shop.shoes(shop.clerk, { sizeMm: 275 });
+    const request = slotStart => shop.shoes(ann, { sizeMm: 275, slotStart });
+    expect(outcome(await request(seoul(1, '19:00')))).toBe('409 no_pair_left');
+    expect(outcome(await request(seoul(1, '23:00')))).toBe('422 station_closed');
+    setClock(seoul(1, '19:00'));
+    expect(outcome(await request(seoul(1, '19:00')))).toBe('200');
+  });
+
   test('after downtime is dated when it fell, and frees the runner elsewhere', async () => {
     const other = await openShop(server);
     const { body } = await shop.shoes(ann);

@@ -26,7 +26,7 @@ export const createRental = signedIn.build({
   output: rentalOutput,
   handler: async ({ input: { kind, sizeMm, ...request }, ctx }) => {
     const bag = kind === 'luggage';
-    const booking = await requestBooking(ctx.db, ctx.user.id, {
+    const booking = await requestBooking(ctx.db, ctx.user, {
       ...request,
       bag,
       sizeMm: bag ? null : sizeMm,
@@ -56,7 +56,7 @@ export const createBooking = signedIn.build({
   summary: 'Request shoes, a locker or both: all of it or none, under one code',
   input: bookingRequestSchema,
   output: bookingOutput,
-  handler: ({ input, ctx }) => requestBooking(ctx.db, ctx.user.id, input),
+  handler: ({ input, ctx }) => requestBooking(ctx.db, ctx.user, input),
 });
 
 export const showBooking = signedIn.build({

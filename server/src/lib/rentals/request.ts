@@ -18,6 +18,7 @@ import {
 import { and, eq } from 'drizzle-orm';
 import { createOnce } from '../create-once.ts';
 import { rentals, type Rental } from '../db/schema/rentals.ts';
+import type { User } from '../db/schema/users.ts';
 import type { Db, Tx } from '../db/types.ts';
 import { conflict, invalid } from '../errors.ts';
 import { logChanges, rentalChange } from '../stations/log.ts';
@@ -28,6 +29,7 @@ import { active } from './conditions.ts';
 import { expireDue, takeDesk, type Desk } from './desk.ts';
 import { insertWithCode } from './insert.ts';
 import { heldFarAhead } from './offer.ts';
+import { inLine, refuseIfSoldOut } from './rush.ts';
 import { monthsWithFreePair, standingOf } from './standing.ts';
 
 const SLOT_REFUSALS: Record<SlotProblem, string> = {
@@ -152,17 +154,15 @@ async function book(
 }
 
 /** Books shoes, a bag or both: all of it, or none. */
-export async function requestBooking(
-  db: Db,
-  userId: string,
-  request: BookingRequest,
-) {
-  await expireDue(db);
-  return createOnce(db, {
-    id: request.id,
-    kind: 'rental',
-    creatorId: userId,
-    create: (tx, id) => book(tx, id, userId, request),
-    read: (tx, id) => findBooking(tx, userId, id),
+export const requestBooking = (db: Db, user: User, request: BookingRequest) =>
+  inLine(request.stationId.toLowerCase(), async () => {
+    await refuseIfSoldOut(db, user, request);
+    await expireDue(db);
+    return createOnce(db, {
+      id: request.id,
+      kind: 'rental',
+      creatorId: user.id,
+      create: (tx, id) => book(tx, id, user.id, request),
+      read: (tx, id) => findBooking(tx, user.id, id),
+    });
   });
-}
