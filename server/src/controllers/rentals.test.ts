@@ -190,7 +190,9 @@ describe('expiry', () => {
     await shop.shoes(shop.clerk, { sizeMm: 275 });
     const request = slotStart => shop.shoes(ann, { sizeMm: 275, slotStart });
     expect(outcome(await request(seoul(1, '19:00')))).toBe('409 no_pair_left');
-    expect(outcome(await request(seoul(1, '23:00')))).toBe('422 station_closed');
+    expect(outcome(await request(seoul(1, '23:00')))).toBe(
+      '422 station_closed',
+    );
     setClock(seoul(1, '19:00'));
     expect(outcome(await request(seoul(1, '19:00')))).toBe('200');
   });

@@ -24,7 +24,9 @@ export function inLine<Result>(
   const result = ahead.then(work);
   const done: Promise<unknown> = result
     .catch(() => {})
-    .then(() => lastInLine.get(stationId) === done && lastInLine.delete(stationId));
+    .then(
+      () => lastInLine.get(stationId) === done && lastInLine.delete(stationId),
+    );
   lastInLine.set(stationId, done);
   return result;
 }
@@ -60,7 +62,9 @@ export async function refuseIfSoldOut(
         eq(shoeStock.available, 0),
         notExists(db.select(one).from(rentals).where(couldMatter)),
         id
-          ? notExists(db.select(one).from(createdIds).where(eq(createdIds.id, id)))
+          ? notExists(
+              db.select(one).from(createdIds).where(eq(createdIds.id, id)),
+            )
           : undefined,
       ),
     );

@@ -77,7 +77,11 @@ test(
         Date.parse(SLOT) + count * 30 * MINUTE_MS,
       ).toISOString();
       const book = what =>
-        requestBooking(db, runners[who].user, { stationId, slotStart, ...what });
+        requestBooking(db, runners[who].user, {
+          stationId,
+          slotStart,
+          ...what,
+        });
       const atShop = work => asClerk(db, clerkAt(stationId), work);
       if (name === 'request') return book({ sizeMm, bag: flag });
       if (name === 'bag') return book({ bag: true });

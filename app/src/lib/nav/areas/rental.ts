@@ -1,3 +1,4 @@
+import type { RentalKind } from '@route-crew/core/rental/rental';
 import { RentalBar } from '~/views/components/rental-bar';
 import { RentalWatcher } from '~/views/components/rental-watcher';
 import { MyRentalsScene } from '~/views/scenes/my-rentals';
@@ -13,7 +14,11 @@ import type { Area } from '../area';
 export type RentalRoutes = {
   Stations: undefined;
   StationDetail: { id: string };
-  RentalRequest: { stationId: string; sizeMm?: string };
+  RentalRequest: {
+    stationId: string;
+    sizeMm?: string;
+    what?: RentalKind | 'both';
+  };
   /** The booking's id. A code is never a parameter, since those go in the address. */
   RentalCard: { id: string };
   MyRentals: undefined;

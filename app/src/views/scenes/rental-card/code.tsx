@@ -1,9 +1,8 @@
 import { groupCode } from '@route-crew/core/rental/code';
 import { isActive } from '@route-crew/core/rental/rental';
-import { HOUR_MS } from '@route-crew/core/rental/wall-clock';
+import { HOUR_MS, MINUTE_MS } from '@route-crew/core/rental/wall-clock';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useFormat } from '~/hooks/use-format';
 import { useRentalWords } from '~/hooks/use-rental-words';
 import { useRentalClock } from '~/hooks/use-rentals';
 import { useTheme } from '~/hooks/use-theme';
@@ -17,9 +16,8 @@ const MOST_POINTS = 96;
 export function Code({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const { space } = useTheme();
-  const format = useFormat();
   const words = useRentalWords();
-  const nowMs = useRentalClock(1000);
+  const nowMs = useRentalClock(5000);
   const points = Math.min(MOST_POINTS, useWindowDimensions().width / 5.6);
   const { code, station, expiresAt } = booking;
   const active = booking.rentals.filter(isActive);
@@ -62,7 +60,7 @@ export function Code({ booking }: { booking: Booking }) {
           <Text
             centred
             figures
-            color={leftMs < HOUR_MS / 6 ? 'danger' : 'muted'}
+            color={leftMs < 10 * MINUTE_MS ? 'danger' : 'muted'}
           >
             {leftMs <= 0
               ? // The code stays: with no network, staff may have taken it in time.
@@ -70,8 +68,8 @@ export function Code({ booking }: { booking: Booking }) {
                   'That time has passed. If you picked up before it, this code still serves for the return.',
                 )
               : leftMs < 2 * HOUR_MS
-                ? t('{{time}} left to pick up', {
-                    time: format.duration(Math.floor(leftMs / 1000)),
+                ? t('{{count}} min left to pick up', {
+                    count: Math.ceil(leftMs / MINUTE_MS),
                   })
                 : t('{{count}} hours left to pick up', {
                     count: Math.floor(leftMs / HOUR_MS),

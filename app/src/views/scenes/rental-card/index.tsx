@@ -29,34 +29,37 @@ export function RentalCardScene() {
   const { t } = useTranslation();
   const { id } = useParams<'RentalCard'>();
   const { booking, query } = useBooking(id);
-  const isOffline = !!query.error && isPassing(query.error);
+  const isOffline =
+    !!booking?.rentals.some(isActive) &&
+    !!query.error &&
+    isPassing(query.error);
 
   return (
     <Screen onRefresh={query.refetch}>
-      {booking && isOffline ? (
-        <>
-          <Banner
-            icon="cloud-offline-outline"
-            text={t(
-              'No connection. The code works, but the status may be out of date.',
-            )}
-            action={{ label: t('Retry'), onPress: () => void query.refetch() }}
-          />
-          <Details booking={booking} />
-        </>
-      ) : (
-        <QueryView
-          query={{ ...query, data: booking }}
-          missing={
-            <EmptyState
-              icon="ticket-outline"
-              title={t('There is no such rental')}
-            />
-          }
-        >
-          {found => <Details booking={found} />}
-        </QueryView>
+      {isOffline && (
+        <Banner
+          icon="cloud-offline-outline"
+          text={t(
+            'No connection. The code works, but the status may be out of date.',
+          )}
+          action={{ label: t('Retry'), onPress: () => void query.refetch() }}
+        />
       )}
+      <QueryView
+        query={{
+          data: booking,
+          error: isOffline ? null : query.error,
+          refetch: query.refetch,
+        }}
+        missing={
+          <EmptyState
+            icon="ticket-outline"
+            title={t('There is no such rental')}
+          />
+        }
+      >
+        {found => <Details booking={found} />}
+      </QueryView>
     </Screen>
   );
 }
@@ -156,7 +159,13 @@ function Details({ booking }: { booking: Booking }) {
             kind="outline"
             label={t('Rent here again')}
             onPress={() =>
-              navigation.replace('RentalRequest', { stationId: station.id })
+              navigation.replace('RentalRequest', {
+                stationId: station.id,
+                what:
+                  booking.rentals.length > 1
+                    ? 'both'
+                    : booking.rentals[0]?.kind,
+              })
             }
           />
         )}

@@ -23,12 +23,12 @@ import { What } from './what';
 import { When } from './when';
 
 export function RentalRequestScene() {
-  const { stationId, sizeMm } = useParams<'RentalRequest'>();
+  const { stationId, sizeMm, what } = useParams<'RentalRequest'>();
   const usualMm = useRentals().sizeMm;
   // Held here, so that it lasts through a move to a nearby station.
   const [wanted, setWanted] = useState<Choice>({
-    shoes: true,
-    bag: false,
+    shoes: what !== 'luggage',
+    bag: what === 'luggage' || what === 'both',
     sizeMm: Number(sizeMm) || usualMm,
     day: null,
     slotStart: null,

@@ -32,7 +32,7 @@ export function CodeField({ ref, onCode }: Props) {
       onSubmitEditing={() => setIsRefused(digits !== '')}
       submitBehavior="submit"
       blurOnSubmit={false}
-      placeholder="••••••"
+      placeholder="––– –––"
       inputMode="numeric"
       autoComplete="off"
       autoFocus

@@ -39,7 +39,7 @@ export function CustomerCard({
   onClose,
 }: Props) {
   const { t } = useTranslation();
-  const { space } = useTheme();
+  const { space, touch } = useTheme();
   const words = useRentalWords();
   const tierNames = useTierNames();
   const nowMs = useRentalClock(10_000);
@@ -90,21 +90,15 @@ export function CustomerCard({
 
   return (
     <Card style={{ gap: space.s, paddingTop: space.s }}>
-      <View style={line}>
-        <View style={{ flex: 1 }}>
-          <Text role="heading" bold size="title">
-            {runner.nickname}
-          </Text>
-          <Text size="small" color="muted">
-            {`${tierNames[runner.tier]} · ${t('Slot')} ${when(slotStart)}`}
-          </Text>
-        </View>
-        <IconButton
-          icon="close"
-          label={t('Put this rental away')}
-          onPress={onClose}
-        />
+      <View style={{ marginRight: touch }}>
+        <Text role="heading" bold size="title">
+          {runner.nickname}
+        </Text>
+        <Text size="small" color="muted">
+          {`${tierNames[runner.tier]} · ${t('Slot')} ${when(slotStart)}`}
+        </Text>
       </View>
+
       {rentals.map(rental => (
         <View key={rental.id} style={line}>
           <Icon
@@ -171,6 +165,13 @@ export function CustomerCard({
       <Exceptions
         {...{ customer, station, isBusy, onStep }}
         onlyOne={code && both ? rental => take(both, [rental]) : undefined}
+      />
+      {/* Last, so that Tab goes from the code straight to the next step. */}
+      <IconButton
+        icon="close"
+        label={t('Put this rental away')}
+        onPress={onClose}
+        style={{ position: 'absolute', top: space.xs, right: space.xs }}
       />
     </Card>
   );

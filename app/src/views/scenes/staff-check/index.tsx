@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useRef, type ComponentRef } from 'react';
+import { useCallback, useEffect, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,6 +42,12 @@ export function StaffCheckScene() {
   const { customer } = counter;
   const station = query.data?.station;
 
+  // On a phone the keypad would cover the next step. At a desk the field keeps the keys.
+  useEffect(() => {
+    if (customer && !isWide) field.current?.blur();
+    else readyForCode();
+  }, [customer, isWide, readyForCode]);
+
   if (hasCode(query.error, 'not_staff'))
     return (
       <EmptyState
@@ -70,6 +76,7 @@ export function StaffCheckScene() {
           isBusy={counter.isBusy}
           onStep={step => {
             counter.take(step);
+            // A phone's browser opens its keypad only during a tap.
             if (step.action.name !== 'swap') readyForCode();
           }}
           onClose={() => {

@@ -8,6 +8,7 @@ import { useRentalWords } from '~/hooks/use-rental-words';
 import { useRentals } from '~/hooks/use-rentals';
 import { useTheme } from '~/hooks/use-theme';
 import { useUser } from '~/hooks/use-user';
+import type { Routes } from '~/lib/nav/routes';
 import { api } from '~/lib/react-query/api';
 import type { Station } from '~/lib/react-query/rental-types';
 import { Button } from '~/views/components/button';
@@ -23,6 +24,8 @@ import { Text } from '~/views/components/text';
 import { CoursesNearby } from './courses-nearby';
 import { Hours } from './hours';
 
+type Wish = Omit<Routes['RentalRequest'], 'stationId'>;
+
 export function StationDetailScene() {
   const { t } = useTranslation();
   const { id } = useParams<'StationDetail'>();
@@ -33,11 +36,8 @@ export function StationDetailScene() {
     { params: { path: { id } } },
     { refetchInterval: 30_000 },
   );
-  const request = (sizeMm?: number) =>
-    navigation.navigate('RentalRequest', {
-      stationId: id,
-      ...(sizeMm && { sizeMm: String(sizeMm) }),
-    });
+  const request = (wish?: Wish) =>
+    navigation.navigate('RentalRequest', { ...wish, stationId: id });
 
   return (
     <Screen
@@ -57,7 +57,7 @@ export function StationDetailScene() {
           />
         }
       >
-        {station => <Detail station={station} onSize={request} />}
+        {station => <Detail station={station} onRequest={request} />}
       </QueryView>
     </Screen>
   );
@@ -65,10 +65,10 @@ export function StationDetailScene() {
 
 interface Props {
   station: Station;
-  onSize: (sizeMm: number) => void;
+  onRequest: (wish: Wish) => void;
 }
 
-function Detail({ station, onSize }: Props) {
+function Detail({ station, onRequest }: Props) {
   const { t } = useTranslation();
   const { colors, space } = useTheme();
   const words = useRentalWords();
@@ -123,6 +123,7 @@ function Detail({ station, onSize }: Props) {
             tierPaysFor(tier, 'luggage') ? t('Free at your tier') : undefined
           }
           value={price('luggage')}
+          onPress={() => onRequest({ what: 'luggage' })}
         />
       )}
       {sizes.length > 0 && (
@@ -143,7 +144,7 @@ function Detail({ station, onSize }: Props) {
               label={t('Size in mm')}
               sizes={sizes}
               value={sizeMm}
-              onChange={onSize}
+              onChange={chosen => onRequest({ sizeMm: String(chosen) })}
             />
           </View>
         </>
