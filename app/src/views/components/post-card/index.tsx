@@ -27,7 +27,8 @@ export function PostCard({ post, onDelete, whole = false }: Props) {
   const { id, text, photoKeys, run, course } = post;
   const name = post.author.nickname ?? t('Runner');
   const open = () => navigation.navigate('Post', { id });
-  const isGrid = !whole && photoKeys.length > 1;
+  // In the feed photos stand in pairs, after one at full width if their number is odd.
+  const isPaired = (i: number) => !whole && i >= photoKeys.length % 2;
 
   return (
     <View
@@ -47,13 +48,7 @@ export function PostCard({ post, onDelete, whole = false }: Props) {
           paddingLeft: space.m,
         }}
       >
-        <Text bold style={{ flex: 1 }}>
-          {name}
-          {'  '}
-          <Text size="small" color="muted">
-            {format.dayAndTime(post.createdAt)}
-          </Text>
-        </Text>
+        <View style={{ flex: 1, paddingVertical: space.s }}><Text bold>{name}</Text><Text size="small" color="muted">{format.dayAndTime(post.createdAt)}</Text></View>
         {onDelete && (
           <IconButton
             icon="trash-outline"
@@ -86,7 +81,7 @@ export function PostCard({ post, onDelete, whole = false }: Props) {
                 tabIndex={-1}
                 onPress={whole ? undefined : open}
                 style={({ pressed }) => ({
-                  width: isGrid ? '50%' : '100%',
+                  width: isPaired(i) ? '50%' : '100%',
                   padding: 2,
                   opacity: pressed && !whole ? 0.7 : 1,
                 })}

@@ -79,7 +79,7 @@ export function Inside({ crew }: { crew: Crew }) {
         onChoose={chosen => navigation.setParams({ tab: chosen })}
       />
       <MutationBanner mutation={leave} />
-      <PermissionBanner whenDenied={name === 'flash-runs'} />
+      {name === 'flash-runs' && <PermissionBanner />}
       <Panel crew={crew} />
     </View>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useNotificationPermission } from '~/hooks/use-notification-permission';
 import { Banner } from '~/views/components/banner';
 
-export function PermissionBanner({ whenDenied }: { whenDenied: boolean }) {
+export function PermissionBanner() {
   const { t } = useTranslation();
   const { permission, ask } = useNotificationPermission();
   const look = { tone: 'neutral', icon: 'notifications-outline' } as const;
@@ -16,7 +16,7 @@ export function PermissionBanner({ whenDenied }: { whenDenied: boolean }) {
         action={{ label: t('Allow'), onPress: () => void ask() }}
       />
     );
-  if (permission === 'denied' && whenDenied)
+  if (permission === 'denied')
     return (
       <Banner
         {...look}
