@@ -271,3 +271,30 @@ test('a leader creates a crew, approves, deletes a post, removes a member and le
   await text(page, 'Leave').click();
   await expect(text(page, 'No crews nearby yet')).toBeVisible();
 });
+
+test.describe('with the stand-ins', () => {
+  test.use({ serverOptions: { args: ['--stand-ins'] } });
+
+  test('a flash run takes a private course after its preview, and the timer announces it', async ({
+    server,
+    open,
+  }) => {
+    const { id, people } = await crewOf(server, 'Ann');
+    const start = offsetBy([CITY.lat, CITY.lng], 1000, 0);
+    await people[0].call('POST', '/courses', {
+      title: 'Canal mile',
+      visibility: 'private',
+      source: 'drawn',
+      polyline: [start, offsetBy(start, 1600, 0)],
+    });
+    const page = await open(people[0], `crews/${id}/new-flash-run`);
+    await page.getByLabel('Title', { exact: true }).fill('Lunch run');
+    await button(page, 'Choose a course').click();
+    await button(page, /^Canal mile/).click();
+    await button(page, 'Pin the map’s centre').click();
+    await button(page, 'Publish flash run').click();
+    await button(page, 'Share with the crew').click();
+    await expect(button(page, /^Lunch run, .* 1\.6 km/)).toBeVisible();
+    await expect(noticeIn(page)).toContainText('Flash run: Lunch run');
+  });
+});

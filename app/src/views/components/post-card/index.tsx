@@ -48,7 +48,12 @@ export function PostCard({ post, onDelete, whole = false }: Props) {
           paddingLeft: space.m,
         }}
       >
-        <View style={{ flex: 1, paddingVertical: space.s }}><Text bold>{name}</Text><Text size="small" color="muted">{format.dayAndTime(post.createdAt)}</Text></View>
+        <View style={{ flex: 1, paddingVertical: space.s }}>
+          <Text bold>{name}</Text>
+          <Text size="small" color="muted">
+            {format.dayAndTime(post.createdAt)}
+          </Text>
+        </View>
         {onDelete && (
           <IconButton
             icon="trash-outline"
