@@ -328,6 +328,12 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_xp_not_negative" CHECK ("users"."xp" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "watch_pairings" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "wrong_guesses" (
 	"key" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
