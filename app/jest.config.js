@@ -17,6 +17,7 @@ const esmPackages = [
   'gifted-charts-core',
   'encoding-sniffer',
   '@exodus',
+  'eventsource-parser',
   '@nodable',
   'react-error-boundary',
   'standard-navigation',
