@@ -48,7 +48,8 @@ test('body composition is checked, compared with the references and deleted', as
     'Enter a number from 100 to 230.',
   );
 
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page.mouse.click(200, 10);
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('button', { name: 'Add an entry' }).click();
   await expect(page.getByLabel('Weight (kg)')).toHaveValue('62,7');
   await page.getByLabel('Height (cm)').fill('165');

@@ -23,6 +23,11 @@ interface Props {
   footer?: ReactNode;
 }
 
+// On the web, `box-none` works only from a style sheet.
+const styles = StyleSheet.create({
+  overScrim: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});
+
 /** A modal sheet, as tall as its content. */
 export function Sheet({
   title,
@@ -58,12 +63,7 @@ export function Sheet({
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={{
-          flex: 1,
-          justifyContent: 'flex-end',
-          paddingTop: insets.top + space.xl,
-          pointerEvents: 'box-none',
-        }}
+        style={[styles.overScrim, { paddingTop: insets.top + space.xl }]}
       >
         <View
           style={{

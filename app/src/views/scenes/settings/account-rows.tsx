@@ -49,7 +49,7 @@ export function AccountRows() {
       <ListRow
         icon="person-outline"
         title={t('Profile and home area')}
-        subtitle={user.email ?? undefined}
+        subtitle={user.email ?? user.id}
         onPress={() => navigation.navigate('Profile')}
       />
       {user.email && (
