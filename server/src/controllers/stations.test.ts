@@ -34,6 +34,8 @@ test('stations are listed nearest first, and filtered by what is free now', asyn
   expect(await names('radiusM=9000&openNow=true')).toEqual(['near', 'far']);
   expect(await names('radiusM=9000&sizeMm=275')).toEqual(['middle', 'far']);
   expect(await names('radiusM=9000&locker=true')).toEqual(['middle']);
+  await place('next town', 20.5);
+  expect((await names('limit=4')).at(-1)).toBe('next town');
   setClock(seoul(1, '19:00'));
   expect(await names('sizeMm=275&locker=true&limit=1')).toEqual(['near']);
   expect((await ann.get('/stations?lat=91&lng=0')).status).toBe(422);

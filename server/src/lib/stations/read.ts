@@ -84,9 +84,7 @@ interface Search extends Point {
 /** "Open now" is worked out here, from this many of the nearest. */
 const MAX_CANDIDATES = 500;
 
-/** Stations that take part, nearest first. */
-export async function stationsNear(db: Db, search: Search) {
-  await expireDue(db);
+async function nearest(db: Db, search: Search) {
   const { lat, lng, radiusM, openNow, sizeMm, locker, limit } = search;
   const from = toLatLng(search);
   const box = radiusM === undefined ? null : boundsAround(from, radiusM);
@@ -127,14 +125,29 @@ export async function stationsNear(db: Db, search: Search) {
     .limit(openNow ? MAX_CANDIDATES : limit);
 
   const awayM = (station: Point) => distanceM(from, toLatLng(station));
-  const chosen = candidates
+  return candidates
     .values()
     .filter(station => awayM(station) <= (radiusM ?? Infinity))
     .filter(station => !openNow || isOpenAt(station, Date.now()))
     .take(limit)
     .toArray();
-  return (await describeStations(db, chosen))
-    .map(station => ({ ...station, distanceM: Math.round(awayM(station)) }))
+}
+
+/** Where stations are dense this fills a list from the index, with no look at the rest. */
+const FIRST_LOOK_M = 15_000;
+
+/** Stations that take part, nearest first. */
+export async function stationsNear(db: Db, search: Search) {
+  await expireDue(db);
+  const radiusM = search.radiusM ?? FIRST_LOOK_M;
+  let found = await nearest(db, { ...search, radiusM });
+  if (found.length < search.limit && search.radiusM === undefined)
+    found = await nearest(db, search);
+  return (await describeStations(db, found))
+    .map(station => ({
+      ...station,
+      distanceM: Math.round(distanceM(toLatLng(search), toLatLng(station))),
+    }))
     .sort((a, b) => a.distanceM - b.distanceM);
 }
 
