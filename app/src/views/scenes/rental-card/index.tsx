@@ -2,7 +2,6 @@ import { isActive } from '@route-crew/core/rental/rental';
 import { wallClock } from '@route-crew/core/rental/wall-clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { useConfirm } from '~/hooks/use-choice';
 import { useNavigation, useParams } from '~/hooks/use-navigation';
 import { useRentalWords } from '~/hooks/use-rental-words';
@@ -10,7 +9,8 @@ import { useRentalClock } from '~/hooks/use-rentals';
 import { useTheme } from '~/hooks/use-theme';
 import { api } from '~/lib/react-query/api';
 import { isPassing } from '~/lib/react-query/api-error';
-import { rentals, type Booking } from '~/store/rentals';
+import { keepBooking } from '~/services/bookings';
+import type { Booking } from '~/store/rentals';
 import { Banner } from '~/views/components/banner';
 import { Button } from '~/views/components/button';
 import { EmptyState } from '~/views/components/empty-state';
@@ -69,7 +69,6 @@ function Details({ booking }: { booking: Booking }) {
   const { space } = useTheme();
   const words = useRentalWords();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const confirm = useConfirm();
   const nowMs = useRentalClock(10_000);
   const { id, station } = booking;
@@ -80,7 +79,7 @@ function Details({ booking }: { booking: Booking }) {
   const slot = wallClock(Date.parse(booking.slotStart), station.timeZone);
 
   const cancel = api.useMutation('post', '/bookings/{id}/cancel', {
-    onSuccess: after => dispatch(rentals.actions.heardOf(after)),
+    onSuccess: keepBooking,
   });
   const askToCancel = async () => {
     const agreed = await confirm({

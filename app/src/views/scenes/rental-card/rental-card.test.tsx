@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { device } from 'expo-notifications';
+import { keepBooking } from '~/services/bookings';
 import { endSession } from '~/services/session';
 import { fakeServer } from '~/testing/fake-server';
-import { renderApp } from '~/testing/render-app';
+import { renderApp, USER } from '~/testing/render-app';
 
 const at = time => new Date(`2027-03-01T${time}+09:00`).toISOString();
 const booking = changes => ({
@@ -21,6 +22,7 @@ const booking = changes => ({
   rentals: [
     {
       id: 'b1',
+      userId: USER.id,
       kind: 'shoes',
       sizeMm: 270,
       status: 'requested',
@@ -60,6 +62,8 @@ it('reminds before the slot and before closing, follows the pick-up, and forgets
   expect(reminders()).toEqual([at('21:30')]);
 
   await act(endSession);
+  // A reply that was still on its way.
+  keepBooking(current);
   await waitFor(() => expect(reminders()).toEqual([]));
   expect(await AsyncStorage.getItem('rentals')).not.toContain('004217');
 });

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useRentals } from '~/hooks/use-rentals';
 import { api } from '~/lib/react-query/api';
+import { keepBooking } from '~/services/bookings';
 import { rentals, storeCancellation, type Booking } from '~/store/rentals';
 
 /** Quick enough for the card to change while the runner is still at the counter. */
@@ -28,8 +29,8 @@ export function useBooking(id: string) {
     },
   );
   useEffect(() => {
-    if (query.data) dispatch(rentals.actions.heardOf(query.data));
-  }, [query.data, dispatch]);
+    if (query.data) keepBooking(query.data);
+  }, [query.data]);
 
   const booking: Booking | undefined = stored ?? query.data;
   const isReadingReason = isFocused && !!stored && !!storeCancellation(stored);

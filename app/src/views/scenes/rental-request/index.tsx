@@ -11,6 +11,7 @@ import { useTheme } from '~/hooks/use-theme';
 import { api } from '~/lib/react-query/api';
 import { isPassing } from '~/lib/react-query/api-error';
 import type { Offer } from '~/lib/react-query/rental-types';
+import { keepBooking } from '~/services/bookings';
 import { rentals } from '~/store/rentals';
 import { Button } from '~/views/components/button';
 import { QueryView } from '~/views/components/query-view';
@@ -87,7 +88,7 @@ function Form({ offer, query, choice, ...props }: Props) {
     // Kept even if the runner has left the screen by now.
     onSuccess(booking) {
       if (sizeMm) dispatch(rentals.actions.sizeChosen(sizeMm));
-      dispatch(rentals.actions.heardOf(booking));
+      keepBooking(booking);
       if (navigation.isFocused())
         navigation.replace('RentalCard', { id: booking.id });
     },

@@ -7,6 +7,7 @@ import { useNavigation } from '~/hooks/use-navigation';
 import { usePullToRefresh } from '~/hooks/use-pull-to-refresh';
 import { useRentalWords } from '~/hooks/use-rental-words';
 import { useTheme } from '~/hooks/use-theme';
+import { useUser } from '~/hooks/use-user';
 import { api } from '~/lib/react-query/api';
 import { hasCode } from '~/lib/react-query/api-error';
 import { EmptyState } from '~/views/components/empty-state';
@@ -30,6 +31,7 @@ export function StaffCheckScene() {
   const words = useRentalWords();
   const navigation = useNavigation();
   const isWide = useIsWide();
+  const user = useUser();
   const counter = useCounter();
   const field = useRef<ComponentRef<typeof TextInput>>(null);
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -54,7 +56,8 @@ export function StaffCheckScene() {
         icon="lock-closed-outline"
         title={t('This screen is for station staff')}
         text={t(
-          'If you work at a partner store, ask the operator to add your account.',
+          'If you work at a partner store, ask the operator to add your account: {{account}}',
+          { account: user?.email ?? user?.id },
         )}
       />
     );

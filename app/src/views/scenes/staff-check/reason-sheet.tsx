@@ -48,7 +48,7 @@ export function ReasonSheet({ exception, onStep, onClose }: Props) {
       label: t('Reason, which the runner sees'),
       phrases: [
         t('The pair is damaged'),
-        t('The locker is out of order'),
+        t('We have no room for the bag'),
         t('We are closing early'),
       ],
       button: t('Cancel this rental'),
