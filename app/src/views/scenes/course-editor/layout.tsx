@@ -1,10 +1,18 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '~/hooks/use-theme';
 import { KeyboardRoom } from '~/views/components/screen/keyboard-room';
 
 const PANEL_WIDTH = 380;
+
+// A browser obeys this only from a style sheet.
+const passing = StyleSheet.create({ touches: { pointerEvents: 'box-none' } });
 
 export const useIsWide = () => useWindowDimensions().width >= 2 * PANEL_WIDTH;
 
@@ -28,24 +36,28 @@ export function EditorLayout({ map, notices, panel, extra }: Props) {
         <View style={{ flex: 1 }}>
           {map}
           <View
-            style={{
-              position: 'absolute',
-              left: space.s,
-              right: space.s,
-              bottom: 18,
-              alignItems: 'center',
-              pointerEvents: 'box-none',
-            }}
+            style={[
+              passing.touches,
+              {
+                position: 'absolute',
+                left: space.s,
+                right: space.s,
+                bottom: 18,
+                alignItems: 'center',
+              },
+            ]}
           >
             <View
-              style={{
-                width: '100%',
-                maxWidth: column,
-                overflow: 'hidden',
-                pointerEvents: 'box-none',
-                borderRadius: radius,
-                boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
-              }}
+              style={[
+                passing.touches,
+                {
+                  width: '100%',
+                  maxWidth: column,
+                  overflow: 'hidden',
+                  borderRadius: radius,
+                  boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
+                },
+              ]}
             >
               {notices}
             </View>
