@@ -1,3 +1,4 @@
+import { storageName } from '../storage-name';
 import type { takeLock as takePhoneLock } from './index';
 
 /** After a reload, the page before may take a moment to let go. */
@@ -8,7 +9,7 @@ export const takeLock: typeof takePhoneLock = name =>
   new Promise(resolve => {
     navigator.locks
       .request(
-        name,
+        storageName(name),
         { signal: AbortSignal.timeout(PATIENCE_MS) },
         () => new Promise<void>(release => resolve(release)),
       )

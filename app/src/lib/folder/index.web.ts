@@ -1,4 +1,5 @@
 import { createStore, promisifyRequest } from 'idb-keyval';
+import { storageName } from '../storage-name';
 import type { Folder } from './types';
 
 /** A file is a series of pieces in IndexedDB, so that appending rewrites nothing. */
@@ -8,7 +9,7 @@ const piecesOf = (name: string) =>
   IDBKeyRange.bound([name, 0], [name, Infinity]);
 
 export function openFolder(folderName: string): Folder {
-  const transact = createStore(folderName, 'pieces');
+  const transact = createStore(storageName(folderName), 'pieces');
   const change = (work: (pieces: IDBObjectStore) => void) =>
     transact('readwrite', pieces => {
       work(pieces);

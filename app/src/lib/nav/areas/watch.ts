@@ -1,4 +1,4 @@
-import { UpcomingScene } from '~/views/scenes/upcoming';
+import { WatchesScene } from '~/views/scenes/watches';
 import type { Area } from '../area';
 
 export type WatchRoutes = {
@@ -8,7 +8,7 @@ export type WatchRoutes = {
 export const watchArea: Area<WatchRoutes> = {
   screens: {
     Watches: {
-      scene: UpcomingScene,
+      scene: WatchesScene,
       title: t => t('Watches'),
       path: 'settings/watches',
     },

@@ -1,0 +1,2 @@
+// The installed watch app starts from app/watch/index.ts instead.
+import './phone';
