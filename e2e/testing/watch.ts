@@ -12,6 +12,8 @@ export const codeOn = watch => watch.getByText(/^\d{4} \d{4}$/).innerText();
 export async function openPairedWatch(open, account, options = {}) {
   const watch = await open(null, 'watch', { viewport: DIAL, ...options });
   await account.call('POST', '/me/watches', { code: await codeOn(watch) });
-  await expect(watch.getByRole('heading', { name: account.user.nickname })).toBeVisible();
+  await expect(
+    watch.getByRole('heading', { name: account.user.nickname }),
+  ).toBeVisible();
   return watch;
 }

@@ -3,7 +3,12 @@ import { simulateRun } from '@route-crew/core/run/simulated-runner';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { AppState, Platform, Vibration } from 'react-native';
-import { deliverFixes, endSentence, phone, resetPhone } from '~/testing/fake-phone';
+import {
+  deliverFixes,
+  endSentence,
+  phone,
+  resetPhone,
+} from '~/testing/fake-phone';
 import { fakeServer, refusal } from '~/testing/fake-server';
 
 const mockSensor = {
@@ -21,11 +26,17 @@ jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   registerRootComponent: jest.fn(),
   requireNativeModule: name =>
-    name === 'HeartRate' ? mockSensor : jest.requireActual('expo').requireNativeModule(name),
+    name === 'HeartRate'
+      ? mockSensor
+      : jest.requireActual('expo').requireNativeModule(name),
 }));
 
 const OWNER = {
-  user: { id: '3f1c1f0e-8a55-4c0b-9d55-0c6f3d1c2b7a', nickname: 'Mina', tier: 'bronze' },
+  user: {
+    id: '3f1c1f0e-8a55-4c0b-9d55-0c6f3d1c2b7a',
+    nickname: 'Mina',
+    tier: 'bronze',
+  },
   pairedAt: '2026-01-01T00:00:00.000Z',
 };
 const STRAIGHT_KM = [
@@ -45,7 +56,8 @@ const runFor = (fixes, seconds, reading) =>
   act(async () => {
     for (let s = 0; s < seconds; s++) {
       await jest.advanceTimersByTimeAsync(1000);
-      if (reading && mockSensor.isOn) mockSensor.listeners.forEach(listener => listener(reading));
+      if (reading && mockSensor.isOn)
+        mockSensor.listeners.forEach(listener => listener(reading));
       await deliverFixes([fixes.next().value]);
       endSentence();
     }
@@ -55,7 +67,11 @@ async function startFreeRun() {
   await press('Free run');
   await press('Start');
   await pass(3000);
-  return simulateRun({ polyline: STRAIGHT_KM, startedAt: Date.now() + 1000, paceSPerKm: 300 });
+  return simulateRun({
+    polyline: STRAIGHT_KM,
+    startedAt: Date.now() + 1000,
+    paceSPerKm: 300,
+  });
 }
 
 async function endAndUpload() {
@@ -84,7 +100,11 @@ let Root, routes, calls;
       'POST /watch-pairings': { code: '12345678', token: 'watch-token' },
       'GET /watch-pairings/current': () => refusal(401, 'not_signed_in'),
       'GET /me/saved-courses': { courses: [], nextCursor: null },
-      'POST /runs': ({ body }) => ({ id: body.id, durationS: 1, avgPaceSPerKm: null }),
+      'POST /runs': ({ body }) => ({
+        id: body.id,
+        durationS: 1,
+        avgPaceSPerKm: null,
+      }),
     };
     calls = fakeServer(routes);
     await require('~/services/session').endSession();
@@ -115,10 +135,17 @@ let Root, routes, calls;
 
     const { source, track } = await endAndUpload();
     expect(source).toBe('watch');
-    expect([...new Set(track.map(({ hr }) => hr))]).toEqual([141, undefined, 162]);
+    expect([...new Set(track.map(({ hr }) => hr))]).toEqual([
+      141,
+      undefined,
+      162,
+    ]);
     expect(mockSensor.isOn).toBe(false);
     expect(buzz).toHaveBeenCalled();
-    expect(phone.heard.at(-1)).toMatchObject({ text: expect.stringMatching(/pace/i), music: 'lowered' });
+    expect(phone.heard.at(-1)).toMatchObject({
+      text: expect.stringMatching(/pace/i),
+      music: 'lowered',
+    });
     expect(phone.music.at(-1)).toBe('full');
   });
 
@@ -135,13 +162,16 @@ let Root, routes, calls;
     await pair();
     await runFor(await startFreeRun(), 90);
     const accept = routes['POST /runs'];
-    routes['POST /runs'] = routes['GET /watch-pairings/current'] = () => refusal(401, 'not_signed_in');
+    routes['POST /runs'] = routes['GET /watch-pairings/current'] = () =>
+      refusal(401, 'not_signed_in');
     const { id } = await endAndUpload();
     expect(screen.getByText('1234 5678')).toBeTruthy();
 
     routes['POST /runs'] = jest.fn(accept);
     await pair();
-    expect(routes['POST /runs'].mock.calls.map(([{ body }]) => body.id)).toEqual([id]);
+    expect(
+      routes['POST /runs'].mock.calls.map(([{ body }]) => body.id),
+    ).toEqual([id]);
   });
 
   test('says what to do when location is refused', async () => {

@@ -27,7 +27,11 @@ export function useRunMetrics({
       ? '–:––'
       : formatDuration(paceSPerUnit(currentPaceSPerKm, units));
   return [
-    { name: t('Distance'), figure: distanceFigure(distanceM, units), unit: units },
+    {
+      name: t('Distance'),
+      figure: distanceFigure(distanceM, units),
+      unit: units,
+    },
     { name: t('Pace'), figure: pace, unit: `/${units}` },
     { name: t('Time'), figure: formatDuration(durationS), unit: '' },
     { name: t('Heart rate'), figure: String(hr ?? '–'), unit: t('bpm') },

@@ -56,7 +56,11 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   return (
     <Page title={t('This screen stopped working')}>
-      <Button main label={t('Try again')} onPress={() => resetErrorBoundary()} />
+      <Button
+        main
+        label={t('Try again')}
+        onPress={() => resetErrorBoundary()}
+      />
     </Page>
   );
 }

@@ -28,7 +28,9 @@ export function WatchesScene() {
             <EmptyState
               icon="watch-outline"
               title={t('No watch yet')}
-              text={t('A paired watch records runs and follows your saved courses with no phone near.')}
+              text={t(
+                'A paired watch records runs and follows your saved courses with no phone near.',
+              )}
             />
           )
         }
@@ -43,7 +45,9 @@ export function WatchesScene() {
       <ListRow
         icon="logo-apple"
         title="Apple Watch"
-        subtitle={t('Shows the distance and pace of a run recorded on your iPhone. It needs no pairing here, and cannot record by itself.')}
+        subtitle={t(
+          'Shows the distance and pace of a run recorded on your iPhone. It needs no pairing here, and cannot record by itself.',
+        )}
       />
     </Screen>
   );

@@ -46,14 +46,20 @@ export function PairForm() {
         control={control}
         name="code"
         label={t('Code on the watch')}
-        hint={t('Open Route Crew on your own watch. Never enter a code that someone sent you.')}
+        hint={t(
+          'Open Route Crew on your own watch. Never enter a code that someone sent you.',
+        )}
         invalid={t('Enter the 8 digits that the watch shows.')}
         inputMode="numeric"
         autoComplete="off"
         onSubmitEditing={() => void submit()}
       />
       <MutationBanner mutation={pair} />
-      <Button label={t('Pair')} busy={pair.isPending} onPress={() => void submit()} />
+      <Button
+        label={t('Pair')}
+        busy={pair.isPending}
+        onPress={() => void submit()}
+      />
     </View>
   );
 }

@@ -16,7 +16,9 @@ export function WatchRow({ watch }: { watch: Reply<'post', '/me/watches'> }) {
   async function remove() {
     const isSure = await confirm({
       title: t('Unpair this watch?'),
-      message: t('It can no longer fetch your courses or upload runs. Runs that it has not uploaded stay on it until you pair it again.'),
+      message: t(
+        'It can no longer fetch your courses or upload runs. Runs that it has not uploaded stay on it until you pair it again.',
+      ),
       label: t('Unpair watch'),
       destructive: true,
     });
@@ -28,7 +30,9 @@ export function WatchRow({ watch }: { watch: Reply<'post', '/me/watches'> }) {
       <ListRow
         icon="watch-outline"
         title={t('Paired {{time}}', { time })}
-        subtitle={t('Last used {{date}}', { date: format.date(watch.lastUsedAt) })}
+        subtitle={t('Last used {{date}}', {
+          date: format.date(watch.lastUsedAt),
+        })}
         trailing={
           <Button
             small

@@ -8,7 +8,13 @@ interface Props extends TextProps {
   bold?: boolean;
 }
 
-export function Label({ size = 13, color = 'text', bold, style, ...rest }: Props) {
+export function Label({
+  size = 13,
+  color = 'text',
+  bold,
+  style,
+  ...rest
+}: Props) {
   return (
     <Text
       maxFontSizeMultiplier={1.3}

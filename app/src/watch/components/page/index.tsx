@@ -3,7 +3,13 @@ import { Platform, ScrollView } from 'react-native';
 import { Label } from '../label';
 
 /** A scrolling column, with room at both ends to bring any row into the wide part of the circle. */
-export function Page({ title, children }: { title: string; children: ReactNode }) {
+export function Page({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}) {
   return (
     <ScrollView
       // A browser's bar would take its width from the dial.

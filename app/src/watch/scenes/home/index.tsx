@@ -18,7 +18,9 @@ export function HomeScene({ user }: { user: User }) {
   const courses = useKeptSavedCourses();
   // Asked here, so that it is known by the time the network has gone.
   const canSimulate = useServerConfig()?.sample === true || __DEV__;
-  const [opened, open] = useState<CourseSummary | 'free' | 'settings' | null>(null);
+  const [opened, open] = useState<CourseSummary | 'free' | 'settings' | null>(
+    null,
+  );
   const back = () => open(null);
 
   if (opened === 'settings') return <SettingsScene user={user} onBack={back} />;
@@ -45,7 +47,9 @@ export function HomeScene({ user }: { user: User }) {
         />
       ))}
       {courses.length === 0 && (
-        <Label color="muted">{t('Courses that you save on your phone show here.')}</Label>
+        <Label color="muted">
+          {t('Courses that you save on your phone show here.')}
+        </Label>
       )}
       <Button label={t('Settings')} onPress={() => open('settings')} />
     </Page>

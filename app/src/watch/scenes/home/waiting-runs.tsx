@@ -16,7 +16,9 @@ export function WaitingRuns() {
       label={t('Runs to upload: {{number}}', { number: runs.length })}
       detail={
         refusal
-          ? errorText(new ApiError(refusal.status, refusal.code, refusal.message))
+          ? errorText(
+              new ApiError(refusal.status, refusal.code, refusal.message),
+            )
           : t('Tap to try now')
       }
       onPress={() => runs.forEach(({ id }) => void sendAgain(id))}

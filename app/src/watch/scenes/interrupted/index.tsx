@@ -24,10 +24,19 @@ export function InterruptedScene({ run }: { run: InterruptedRun }) {
         {problem ?? format.distance(run.distanceM)}
       </Label>
       {run.canResume && (
-        <Button main label={t('Resume run')} disabled={isBusy} onPress={() => attempt(resume)} />
+        <Button
+          main
+          label={t('Resume run')}
+          disabled={isBusy}
+          onPress={() => attempt(resume)}
+        />
       )}
       <Button
-        label={run.distanceM < MIN_RUN_M ? t('End without saving') : t('End and save')}
+        label={
+          run.distanceM < MIN_RUN_M
+            ? t('End without saving')
+            : t('End and save')
+        }
         disabled={isBusy}
         onPress={() => attempt(() => saveInterruptedRun(run))}
       />

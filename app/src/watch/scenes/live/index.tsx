@@ -72,7 +72,11 @@ function Running({ run: { snapshot, goesAt, background } }: { run: LiveRun }) {
 
   return (
     <>
-      <MetricFace snapshot={snapshot} taps={taps} onTap={() => setTaps(taps + 1)} />
+      <MetricFace
+        snapshot={snapshot}
+        taps={taps}
+        onTap={() => setTaps(taps + 1)}
+      />
       <StepLine snapshot={snapshot} />
       <View
         style={{
@@ -89,7 +93,11 @@ function Running({ run: { snapshot, goesAt, background } }: { run: LiveRun }) {
           label={isPaused ? t('Resume') : t('Pause')}
           onPress={isPaused ? resumeRun : pauseRun}
         />
-        <RoundButton icon="stop" label={t('End')} onPress={() => setIsAsking(true)} />
+        <RoundButton
+          icon="stop"
+          label={t('End')}
+          onPress={() => setIsAsking(true)}
+        />
       </View>
     </>
   );

@@ -35,7 +35,10 @@ export function MetricFace({ snapshot, taps, onTap }: Props) {
       <View style={{ height: 64, justifyContent: 'center' }}>
         <Label
           bold
-          size={Math.min(LARGEST_FIGURE, Math.floor(FITTING_AREA / figure.length))}
+          size={Math.min(
+            LARGEST_FIGURE,
+            Math.floor(FITTING_AREA / figure.length),
+          )}
           color={snapshot.status === 'paused' ? 'muted' : 'text'}
           allowFontScaling={false}
         >

@@ -7,20 +7,21 @@ import { nextStep, type NextStep } from '~/services/run/next-step';
 import { Label } from '../../components/label';
 import { colors } from '../../look';
 
-const ICONS: Partial<Record<NextStep['kind'], keyof typeof Ionicons.glyphMap>> = {
-  straight: 'arrow-up',
-  keep_left: 'arrow-back',
-  left: 'arrow-back',
-  sharp_left: 'arrow-back',
-  keep_right: 'arrow-forward',
-  right: 'arrow-forward',
-  sharp_right: 'arrow-forward',
-  turn_around: 'arrow-down',
-  approaching: 'compass',
-  off_course: 'warning',
-  to_finish: 'flag',
-  finished: 'checkmark-circle',
-};
+const ICONS: Partial<Record<NextStep['kind'], keyof typeof Ionicons.glyphMap>> =
+  {
+    straight: 'arrow-up',
+    keep_left: 'arrow-back',
+    left: 'arrow-back',
+    sharp_left: 'arrow-back',
+    keep_right: 'arrow-forward',
+    right: 'arrow-forward',
+    sharp_right: 'arrow-forward',
+    turn_around: 'arrow-down',
+    approaching: 'compass',
+    off_course: 'warning',
+    to_finish: 'flag',
+    finished: 'checkmark-circle',
+  };
 
 /** The next turn and its distance, or whatever matters more, in the narrow top of the dial. */
 export function StepLine({ snapshot }: { snapshot: RunSnapshot }) {
@@ -44,7 +45,12 @@ export function StepLine({ snapshot }: { snapshot: RunSnapshot }) {
       }}
     >
       {icon && <Ionicons name={icon} size={20} color={colors[color]} />}
-      <Label bold={!!icon} size={icon ? 16 : 13} color={color} allowFontScaling={false}>
+      <Label
+        bold={!!icon}
+        size={icon ? 16 : 13}
+        color={color}
+        allowFontScaling={false}
+      >
         {kind === 'finished' ? t('Finished') : (distance ?? text)}
       </Label>
     </View>

@@ -22,7 +22,9 @@ export function PairingScene() {
           size={28}
           allowFontScaling={false}
           role="group"
-          aria-label={t('Pairing code {{digits}}', { digits: [...code].join(' ') })}
+          aria-label={t('Pairing code {{digits}}', {
+            digits: [...code].join(' '),
+          })}
           style={{ marginHorizontal: -16 }}
         >
           {`${code.slice(0, 4)} ${code.slice(4)}`}
@@ -35,7 +37,9 @@ export function PairingScene() {
       </Page>
     );
 
-  const problem = error ? errorText(error) : hasLapsed && t('The code has expired.');
+  const problem = error
+    ? errorText(error)
+    : hasLapsed && t('The code has expired.');
   return (
     <Page title={t('Pair this watch')}>
       <Label color="muted">{problem || t('Getting a code…')}</Label>

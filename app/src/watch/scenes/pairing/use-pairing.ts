@@ -9,8 +9,14 @@ const ASK_EVERY_MS = 2000;
 
 /** Gets a code, and signs the watch in once a phone has confirmed it. */
 export function usePairing() {
-  const opening = useMutation({ mutationFn: openPairing, meta: { changesNothing: true } });
-  const signingIn = useMutation({ mutationFn: beginSession, meta: { changesNothing: true } });
+  const opening = useMutation({
+    mutationFn: openPairing,
+    meta: { changesNothing: true },
+  });
+  const signingIn = useMutation({
+    mutationFn: beginSession,
+    meta: { changesNothing: true },
+  });
   const { data: pairing, mutate: renew } = opening;
   const { mutate: signIn } = signingIn;
   useEffect(() => renew(), [renew]);
@@ -43,7 +49,13 @@ async function openPairing() {
   return { code, token, lapsesAt: Date.now() + PAIRING_LASTS_S * 1000 };
 }
 
-async function askAbout({ token, lapsesAt }: { token: string; lapsesAt: number }) {
+async function askAbout({
+  token,
+  lapsesAt,
+}: {
+  token: string;
+  lapsesAt: number;
+}) {
   // Read before asking, so that a code confirmed in its last second is still noticed.
   const isLastTry = Date.now() >= lapsesAt;
   try {

@@ -10,7 +10,13 @@ import { Button } from '../../components/button';
 import { Page } from '../../components/page';
 import { Question } from '../../components/question';
 
-export function SettingsScene({ user, onBack }: { user: User; onBack: () => void }) {
+export function SettingsScene({
+  user,
+  onBack,
+}: {
+  user: User;
+  onBack: () => void;
+}) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { units, voiceCues } = useSettings();

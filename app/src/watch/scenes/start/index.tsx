@@ -39,7 +39,12 @@ export function StartScene({ userId, course, canSimulate, onBack }: Props) {
           {problem}
         </Label>
       )}
-      <Button main label={t('Start')} disabled={isBusy} onPress={() => start('real')} />
+      <Button
+        main
+        label={t('Start')}
+        disabled={isBusy}
+        onPress={() => start('real')}
+      />
       {canSimulate && (
         <Button
           label={t('Simulated runner')}

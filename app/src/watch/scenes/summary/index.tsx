@@ -24,18 +24,29 @@ export function SummaryScene({ ended }: { ended: EndedRun }) {
   const totals = queued ?? uploaded;
 
   return (
-    <Page title={!kept ? t('Not saved') : queued ? t('Saved on watch') : t('Uploaded')}>
+    <Page
+      title={
+        !kept ? t('Not saved') : queued ? t('Saved on watch') : t('Uploaded')
+      }
+    >
       <Label bold size={30} allowFontScaling={false}>
         {format.distance(distanceM)}
       </Label>
-      {!kept && <Label color="muted">{t('Runs under 200 m are not saved.')}</Label>}
+      {!kept && (
+        <Label color="muted">{t('Runs under 200 m are not saved.')}</Label>
+      )}
       {totals && (
         <Label size={15}>
           {format.duration(totals.durationS)}
-          {totals.avgPaceSPerKm !== null && ` · ${format.pace(totals.avgPaceSPerKm)}`}
+          {totals.avgPaceSPerKm !== null &&
+            ` · ${format.pace(totals.avgPaceSPerKm)}`}
         </Label>
       )}
-      <Button main label={t('Done')} onPress={() => dispatch(liveRun.actions.endingSeen())} />
+      <Button
+        main
+        label={t('Done')}
+        onPress={() => dispatch(liveRun.actions.endingSeen())}
+      />
     </Page>
   );
 }
