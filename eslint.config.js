@@ -25,7 +25,7 @@ export default defineConfig(
     '**/dist/',
     'data/',
     'e2e/results/',
-    'app/{.expo,ios,android}/',
+    'app/{,watch/}{.expo,ios,android}/',
     'app/src/lib/react-query/schema.d.ts',
   ]),
   { files: ['app/**/*.{js,ts,tsx}'], extends: [expo] },

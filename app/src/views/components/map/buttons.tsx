@@ -19,7 +19,6 @@ export function MapButtons({ onZoom, onLocate, onRecentre }: Props) {
         alignSelf: 'flex-end',
         gap: 6,
         margin: space.s,
-        pointerEvents: 'box-none',
       }}
     >
       {onLocate && (

@@ -61,7 +61,6 @@ export function Notice({ notice }: { notice: FlashRunNotice }) {
         top: top + space.xs,
         left: space.s,
         right: space.s,
-        pointerEvents: 'box-none',
       }}
     >
       <View
