@@ -6,3 +6,6 @@ export async function takeLock(name: string): Promise<(() => void) | null> {
   held.add(name);
   return () => void held.delete(name);
 }
+
+/** Resolves once no other copy of the app holds the lock. A phone runs only one. */
+export const whenFreeElsewhere = async (_name: string): Promise<void> => {};

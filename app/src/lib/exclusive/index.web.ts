@@ -1,17 +1,22 @@
 import { storageName } from '../storage-name';
-import type { takeLock as takePhoneLock } from './index';
+import type * as phone from './index';
 
-/** After a reload, the page before may take a moment to let go. */
+/** Another tab may hold the lock for only a moment. */
 const PATIENCE_MS = 1000;
 
-/** The lock is shared by all of the browser's tabs. */
-export const takeLock: typeof takePhoneLock = name =>
-  new Promise(resolve => {
+const request = (name: string, options: LockOptions) =>
+  new Promise<(() => void) | null>(resolve => {
     navigator.locks
-      .request(
-        storageName(name),
-        { signal: AbortSignal.timeout(PATIENCE_MS) },
-        () => new Promise<void>(release => resolve(release)),
+      .request(storageName(name), options, lock =>
+        lock ? new Promise<void>(release => resolve(release)) : resolve(null),
       )
       .catch(() => resolve(null));
   });
+
+/** The lock is shared by all of the browser's tabs. On a busy page the time limit alone could pass before a free lock is granted. */
+export const takeLock: typeof phone.takeLock = async name =>
+  (await request(name, { ifAvailable: true })) ??
+  request(name, { signal: AbortSignal.timeout(PATIENCE_MS) });
+
+export const whenFreeElsewhere: typeof phone.whenFreeElsewhere = name =>
+  navigator.locks.request(storageName(name), () => {});

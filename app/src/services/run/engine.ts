@@ -25,7 +25,7 @@ import { enqueue, uploadRuns } from './upload-queue';
 
 export const COUNTDOWN_MS = 3000;
 const SILENCE_CHECK_MS = 2000;
-const RECORDING_LOCK = 'run-recording';
+export const RECORDING_LOCK = 'run-recording';
 
 /** `busy` is a run in progress, here or in another tab. */
 export type StartResult = 'started' | 'busy' | 'no-location';

@@ -1,12 +1,14 @@
 // The files are the truth: whatever a kill left half done is put right from them.
 import { measureTrack } from '@route-crew/core/run/measure-track';
 import { MAX_RUN_MS, MIN_RUN_M } from '@route-crew/core/run/track';
+import { whenFreeElsewhere } from '~/lib/exclusive';
 import { tracking } from '~/lib/tracking';
 import { store } from '~/store';
 import { liveRun, type InterruptedRun } from '~/store/live-run';
 import { runQueue } from '~/store/run-queue';
 import {
   discardRun,
+  RECORDING_LOCK,
   recordingHead,
   resumeInterruptedRun,
   stopTracking,
@@ -21,9 +23,23 @@ const UNASKED_RESUME_MS = 15 * 60_000;
 
 /** Queues the ended runs that the queue has missed, and lists the interrupted ones. */
 export async function findRunsOnDevice(): Promise<InterruptedRun[]> {
-  const interrupted = (await whileIdle(sortJournals)) ?? [];
+  const found = await whileIdle(sortJournals);
+  if (!found && !recordingHead()) searchAfterOtherTab();
+  const interrupted = found ?? [];
   store.dispatch(liveRun.actions.foundInterrupted(interrupted));
   return interrupted;
+}
+
+let awaitsOtherTab = false;
+
+/** The tab that is recording may be closed, or be the page before a reload, slow to go. */
+function searchAfterOtherTab() {
+  if (awaitsOtherTab) return;
+  awaitsOtherTab = true;
+  whenFreeElsewhere(RECORDING_LOCK)
+    .finally(() => (awaitsOtherTab = false))
+    .then(findRunsOnDevice)
+    .then(uploadRuns, () => {});
 }
 
 export async function recoverAtLaunch(): Promise<void> {
