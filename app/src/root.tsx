@@ -4,10 +4,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { useRestoredStore } from '~/hooks/use-restored-store';
+import { GestureRoot } from '~/lib/gesture-root';
 import { Router } from '~/lib/nav/router';
 import { keepAppOffline } from '~/lib/offline-shell';
 import { queryClient } from '~/lib/react-query/client';
@@ -21,7 +21,7 @@ export function Root() {
   return (
     <StoreProvider store={store}>
       <QueryClientProvider client={queryClient}>
-        <GestureHandlerRootView style={{ flex: 1 }}>
+        <GestureRoot style={{ flex: 1 }}>
           <SafeAreaProvider>
             <ActionSheetProvider>
               <View style={{ flex: 1 }}>
@@ -33,7 +33,7 @@ export function Root() {
               </View>
             </ActionSheetProvider>
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </QueryClientProvider>
     </StoreProvider>
   );

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { append, replaceLine } from '@route-crew/core/course/draft/edit-line';
 import { sketchOfLine } from '@route-crew/core/course/draft/saved-shape';
-import { importGpxParts, type GpxDraft } from '@route-crew/core/gpx/import-gpx';
+import type { GpxDraft } from '@route-crew/core/gpx/import-gpx';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { DraftEditing } from '~/hooks/use-course-draft';
 import { pickGpxFile } from '~/lib/gpx-file';
 import type { GpxFile } from '~/lib/gpx-file/types';
+import { importGpxParts } from '~/lib/gpx-parser';
 import { receiveFiles } from '~/services/course-draft/incoming-file';
 import { readDraft } from '~/store/course-drafts';
 import type { EditorCamera } from '../use-editor-camera';

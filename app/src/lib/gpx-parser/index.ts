@@ -1,0 +1,1 @@
+export { importGpxParts } from '@route-crew/core/gpx/import-gpx';
