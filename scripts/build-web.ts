@@ -13,6 +13,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { precompress } from './precompress.ts';
 
 const root = join(import.meta.dirname, '..');
 const built = join(root, 'app/dist');
@@ -27,7 +28,7 @@ function hashSources(): string {
       'app/*.{ts,js,json}',
       'core/src/**',
       'package-lock.json',
-      'scripts/build-web.ts',
+      'scripts/{build-web,precompress}.ts',
     ],
     {
       cwd: root,
@@ -87,6 +88,7 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== sources) {
     join(building, 'maplibre/maplibre-gl-worker.mjs'),
   );
   await addServiceWorker();
+  await precompress(building);
   rmSync(built, { recursive: true, force: true });
   renameSync(building, built);
   writeFileSync(stamp, sources);
