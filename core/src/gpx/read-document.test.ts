@@ -13,7 +13,12 @@ function read(xml) {
 const point = fc.record({
   lat: fc.constantFrom('57.7', '-3', '0', '100', '1.2.3', '-'),
   lon: fc.constantFrom('11.97', '0', '-180.5'),
-  content: fc.constantFrom(null, '', '<ele>4</ele>', '\n <ele><![CDATA[5]]></ele><!-- </trkpt> --><extensions><hr/></extensions>'),
+  content: fc.constantFrom(
+    null,
+    '',
+    '<ele>4</ele>',
+    '\n <ele><![CDATA[5]]></ele><!-- </trkpt> --><extensions><hr/></extensions>',
+  ),
   after: fc.constantFrom('', '\n', '<!-- <trkpt lat="1" lon="1"/> -->'),
 });
 
@@ -29,8 +34,10 @@ test('a long file reads the same however its points are quoted', () => {
       (points, [name, head, tail]) => {
         const fileWith = quote => {
           const xml = points
-            .map(({ lat, lon, content, after }) =>
-              `<${name} lat=${quote}${lat}${quote} lon=${quote}${lon}${quote}${content === null ? '/>' : `>${content}</${name}>`}${after}`)
+            .map(
+              ({ lat, lon, content, after }) =>
+                `<${name} lat=${quote}${lat}${quote} lon=${quote}${lon}${quote}${content === null ? '/>' : `>${content}</${name}>`}${after}`,
+            )
             .join('');
           const part = head + xml.repeat(100_000 / xml.length) + tail;
           return `<gpx>${part}${part}</gpx>`;

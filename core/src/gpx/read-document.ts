@@ -117,7 +117,9 @@ function createReader() {
   function addUsualPoints(wholes: XmlSlice['wholes']): boolean {
     const tags = wholes?.map(({ tag }) => USUAL_POINT.exec(tag));
     if (!tags?.every(tag => tag !== null)) return false;
-    tags.forEach(([, lat, lon], i) => addPoint({ lat, lon }, wholes![i]!.content));
+    tags.forEach(([, lat, lon], i) =>
+      addPoint({ lat, lon }, wholes![i]!.content),
+    );
     return true;
   }
 

@@ -18,26 +18,35 @@ afterAll(() => rmSync(WEB_DIR, { recursive: true }));
 
 const server = useTestServer({ env: { WEB_DIR } });
 const get = (path, encodings, headers = {}) =>
-  server.anonymous.send('GET', `/app/${path}`, undefined, { 'accept-encoding': encodings, ...headers });
+  server.anonymous.send('GET', `/app/${path}`, undefined, {
+    'accept-encoding': encodings,
+    ...headers,
+  });
 
 test.each([
   ['gzip, deflate, br', 'from brotli'],
   ['gzip, br;q=0', 'from gzip'],
   ['identity', 'plain'],
-])('a browser that takes %s gets the smallest file that it can read', async (encodings, text) => {
-  const { body, headers } = await get(`${BUNDLE}?v=1`, encodings);
-  expect(body).toBe(text);
-  expect(headers.get('content-type')).toContain('javascript');
-  expect(headers.get('cache-control')).toContain('immutable');
-  expect(headers.get('vary')).toBe('Accept-Encoding');
-});
+])(
+  'a browser that takes %s gets the smallest file that it can read',
+  async (encodings, text) => {
+    const { body, headers } = await get(`${BUNDLE}?v=1`, encodings);
+    expect(body).toBe(text);
+    expect(headers.get('content-type')).toContain('javascript');
+    expect(headers.get('cache-control')).toContain('immutable');
+    expect(headers.get('vary')).toBe('Accept-Encoding');
+  },
+);
 
 test('a screen has no twin, and still opens', async () => {
   for (const path of ['', 'courses/1'])
     expect((await get(path, 'gzip, br')).body).toBe('<p>app');
 });
 
-test.each([{ 'if-match': '"other"' }, { range: 'bytes=900-' }])('%o gets the whole file', async headers => {
-  for (const encodings of ['br', 'identity'])
-    expect((await get(BUNDLE, encodings, headers)).status).toBe(200);
-});
+test.each([{ 'if-match': '"other"' }, { range: 'bytes=900-' }])(
+  '%o gets the whole file',
+  async headers => {
+    for (const encodings of ['br', 'identity'])
+      expect((await get(BUNDLE, encodings, headers)).status).toBe(200);
+  },
+);

@@ -5,16 +5,24 @@ import express, { type RequestHandler, type Response } from 'express';
 const HASHED = /[.-][0-9a-f]{32}[.@][^/]*$/;
 
 const setCaching = (response: Response, path: string) =>
-  response.set('Cache-Control', HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
+  response.set(
+    'Cache-Control',
+    HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+  );
 
 /** Nothing here is fetched in parts or written, and the library fails a request whose range or precondition does not hold. */
 const wholeFilesOnly: RequestHandler = ({ headers }, _response, next) => {
-  for (const name of ['range', 'if-match', 'if-unmodified-since']) delete headers[name];
+  for (const name of ['range', 'if-match', 'if-unmodified-since'])
+    delete headers[name];
   next();
 };
 
 /** Sends the file's compressed twin, if the build made one and the browser takes it. */
-function compressedTwins(folder: string, encoding: string, suffix: string): RequestHandler {
+function compressedTwins(
+  folder: string,
+  encoding: string,
+  suffix: string,
+): RequestHandler {
   const twins = express.static(folder, {
     cacheControl: false,
     redirect: false,
