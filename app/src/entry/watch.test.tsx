@@ -149,6 +149,19 @@ let Root, routes, calls;
     expect(phone.music.at(-1)).toBe('full');
   });
 
+  test('shows the present heart rate while paused, and a dash once readings stop', async () => {
+    await pair();
+    const fixes = await startFreeRun();
+    for (const name of [/^Distance/, /^Pace/, /^Time/]) await press(name);
+    await runFor(fixes, 90, { bpm: 170, accuracy: HIGH });
+    await press('Pause');
+    await runFor(fixes, 3, { bpm: 120, accuracy: HIGH });
+    expect(screen.getByLabelText('Heart rate: 120 bpm')).toBeTruthy();
+    await pass(12_000);
+    expect(screen.getByLabelText('Heart rate: – bpm')).toBeTruthy();
+    await endAndUpload();
+  });
+
   test('records with no heart rate when the sensor is refused', async () => {
     mockSensor.askPermission.mockRejectedValueOnce(new Error('No activity'));
     await pair();

@@ -52,7 +52,16 @@ export class Recording {
   }
 
   get progress(): Pick<LiveRun, 'snapshot' | 'trail'> {
-    return { snapshot: this.tracker.snapshot(), trail: this.trail.lines };
+    // The tracker's heart rate is its last point's, which goes stale in a pause or a tunnel.
+    const snapshot = { ...this.tracker.snapshot(), hr: this.presentHeartRate };
+    return { snapshot, trail: this.trail.lines };
+  }
+
+  private get presentHeartRate(): number | null {
+    const { heartRate } = this;
+    return heartRate && Date.now() - heartRate.at <= HEART_RATE_LASTS_MS
+      ? Math.round(heartRate.bpm)
+      : null;
   }
 
   /** Android stops timers in the background, so all that a run needs is done from here. */
@@ -66,10 +75,7 @@ export class Recording {
 
     const { spokenSplits, units } = settings.read();
     this.tracker.splitUnits = spokenSplits ? units : null;
-    const hr =
-      this.heartRate && now - this.heartRate.at <= HEART_RATE_LASTS_MS
-        ? this.heartRate.bpm
-        : null;
+    const hr = this.presentHeartRate;
     const { points, cues } = this.tracker.addFixes(
       hr ? batch.map(fix => ({ ...fix, hr })) : batch,
     );

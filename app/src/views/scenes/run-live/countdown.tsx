@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,21 +6,6 @@ import { useTheme } from '~/hooks/use-theme';
 import { keepAwake } from '~/lib/keep-awake';
 import { Button } from '~/views/components/button';
 import { Text } from '~/views/components/text';
-
-const secondsUntil = (moment: number) =>
-  Math.max(0, Math.ceil((moment - Date.now()) / 1000));
-
-/** Only for show: the run begins at `goesAt` whether or not this timer runs. */
-export function useSecondsUntil(goesAt: number): number {
-  const [seconds, setSeconds] = useState(() => secondsUntil(goesAt));
-  const isCounting = seconds > 0;
-  useEffect(() => {
-    if (!isCounting) return;
-    const timer = setInterval(() => setSeconds(secondsUntil(goesAt)), 100);
-    return () => clearInterval(timer);
-  }, [goesAt, isCounting]);
-  return seconds;
-}
 
 export function Countdown({
   seconds,

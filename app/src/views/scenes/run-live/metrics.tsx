@@ -1,12 +1,9 @@
 import type { RunSnapshot } from '@route-crew/core/run/tracker';
-import {
-  distanceFigure,
-  formatDuration,
-  paceSPerUnit,
-} from '@route-crew/core/text/units';
+import { distanceFigure } from '@route-crew/core/text/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useRunMetrics } from '~/hooks/use-run-metrics';
 import { useSettings } from '~/hooks/use-settings';
 import { useTheme } from '~/hooks/use-theme';
 import { Text, useTextScale } from '~/views/components/text';
@@ -20,23 +17,10 @@ export function Metrics({ snapshot }: { snapshot: RunSnapshot }) {
   const textScale = useTextScale();
   const [taps, setTaps] = useState(0);
 
-  const { distanceM, durationS, currentPaceSPerKm, hr, guidance } = snapshot;
-  const pace =
-    currentPaceSPerKm === null
-      ? '–:––'
-      : formatDuration(paceSPerUnit(currentPaceSPerKm, units));
-  const cycle = [
-    {
-      name: t('Distance'),
-      figure: distanceFigure(distanceM, units),
-      unit: units,
-    },
-    { name: t('Pace'), figure: pace, unit: `/${units}` },
-    { name: t('Time'), figure: formatDuration(durationS), unit: '' },
-    ...(hr === null
-      ? []
-      : [{ name: t('Heart rate'), figure: String(hr), unit: t('bpm') }]),
-  ];
+  const { hr, guidance } = snapshot;
+  const metrics = useRunMetrics(snapshot);
+  // The last is heart rate, which a phone alone never has.
+  const cycle = hr === null ? metrics.slice(0, -1) : metrics;
   const large = cycle[taps % cycle.length]!;
   const left = guidance
     ? [
