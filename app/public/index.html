@@ -22,6 +22,10 @@
       #root {
         display: flex;
       }
+      /* A word longer than its line breaks, as it does on a phone. */
+      [dir='auto'] {
+        max-width: 100%;
+      }
       #root:empty {
         background: #e86a1e;
       }

@@ -58,6 +58,8 @@ export function PagedList<Page, Item>({
       />
       <FlashList
         {...pull}
+        // A list with nothing to press can still be scrolled by keyboard.
+        tabIndex={0}
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}

@@ -92,7 +92,6 @@ export function ProfileForm({ title, saveLabel, onSaved, children }: Props) {
           label={t('Birth year')}
           invalid={t('Enter the year in four digits, such as 1992.')}
           inputMode="numeric"
-          autoComplete="birthdate-year"
           maxLength={4}
         />
         <Controller

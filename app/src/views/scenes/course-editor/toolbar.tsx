@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { useTheme } from '~/hooks/use-theme';
 import { Icon, type IconName } from '~/views/components/icon';
-import { Text } from '~/views/components/text';
+import { Text, useTextScale } from '~/views/components/text';
 
 export interface Tool {
   icon: IconName;
@@ -20,6 +20,7 @@ const TOOLS_IN_A_ROW = 5;
 /** Each row is as tall as any other, so that changing tools never moves the map. */
 export function Toolbar({ tools }: { tools: Tool[] }) {
   const { colors, radius } = useTheme();
+  const textScale = useTextScale();
   return (
     <View
       role="toolbar"
@@ -61,8 +62,10 @@ export function Toolbar({ tools }: { tools: Tool[] }) {
             >
               <Icon name={icon} size={22} color={ink} />
               <Text
-                size="caption"
                 color={ink}
+                // Five captions share the width, so they do not grow with the text size.
+                size={12 / textScale}
+                maxFontSizeMultiplier={1.15}
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 style={{ letterSpacing: -0.2 }}
