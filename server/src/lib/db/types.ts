@@ -19,6 +19,12 @@ export interface Listener {
   onGap?(): void;
 }
 
+/** One connection to a database as it is, not migrated. For backup and restore. */
+export interface Connection {
+  db: Db;
+  close(): Promise<void>;
+}
+
 export interface Database {
   db: Db;
   /** Hears what any process `publish`es on a channel, until the database closes. */

@@ -6,7 +6,7 @@ import type { Settings } from '../settings.ts';
 type Place = Pick<Settings, 'dataDir'>;
 
 /** `key` is a uuid. Its first two digits spread the files over 256 folders. */
-const fileOf = ({ dataDir }: Place, key: string) =>
+export const fileOf = ({ dataDir }: Place, key: string) =>
   join(dataDir, 'photos', key.slice(0, 2), `${key}.jpg`);
 
 /** Whole or not at all, on a full disk too. */

@@ -1,11 +1,15 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, inArray, isNull, lt, type SQL } from 'drizzle-orm';
+import { isUnlocked } from '../db/locks.ts';
 import { photos } from '../db/schema/photos.ts';
 import type { Db } from '../db/types.ts';
 import type { Services } from '../services.ts';
 import { removePhotoFile, removePhotoParts } from './files.ts';
 
 const BATCH = 500;
+
+/** A backup holds this, so that no file of its snapshot goes before it is copied. */
+export const PHOTO_FILES_LOCK = 'photo files';
 
 /** Makes these photos unreadable. `removeDiscardedPhotos` takes their files, after the commit. */
 export async function discardPhotos(db: Db, which: SQL): Promise<void> {
@@ -23,7 +27,7 @@ export async function removeDiscardedPhotos({
       const batch = await db
         .select()
         .from(photos)
-        .where(isNull(photos.ownerId))
+        .where(and(isNull(photos.ownerId), isUnlocked(PHOTO_FILES_LOCK)))
         .limit(BATCH);
       if (batch.length === 0) return;
       for (const { key, stored } of batch) {
