@@ -10,6 +10,9 @@ export const MB = 1024 * 1024;
 const DEFAULT_MAX_BYTES = 64 * 1024;
 const MAX_DEPTH = 16;
 const MAX_ITEMS = 100_000;
+/** The longest track, with every field, has 700,000. */
+const MAX_VALUES = 1_000_000;
+const [COMMA, BRACKET, BRACE] = Buffer.from(',[{');
 
 /** The endpoints that take more than a small JSON body. */
 const readers = new WeakMap<Endpoint, RequestHandler>();
@@ -25,10 +28,30 @@ function checkShape(value: unknown, depth = 1): void {
   for (const item of items) checkShape(item, depth + 1);
 }
 
+/** Parsing 16 MB of `{},` would take twenty times that in memory, so values are counted first. */
+function checkBytes(bytes: Buffer, charset: string): void {
+  if (charset !== 'utf-8') throw invalid('invalid_json', 'Send JSON as UTF-8.');
+  if (bytes.length <= MAX_VALUES) return;
+  let values = 0;
+  for (let at = 0; at < bytes.length; at++) {
+    const byte = bytes[at];
+    if (byte === COMMA || byte === BRACKET || byte === BRACE) values++;
+  }
+  if (values > MAX_VALUES)
+    throw invalid('too_many_items', `The body has over ${MAX_VALUES} values.`);
+}
+
 function jsonReader(maxBytes: number): RequestHandler {
-  const parse = promisify(json({ limit: maxBytes }));
+  const parse = promisify(
+    json({
+      limit: maxBytes,
+      verify: (_request, _response, bytes, charset) =>
+        checkBytes(bytes, charset),
+    }),
+  );
   return async (request, response, next) => {
     await parse(request, response).catch(error => {
+      if (error instanceof ApiError) throw error;
       throw isHttpError(error) && error.status === 413
         ? new ApiError(413, 'too_large', `The body is over ${maxBytes} bytes.`)
         : invalid('invalid_json', 'The body is not a JSON object.');
