@@ -71,7 +71,10 @@ export async function writeCachedNetwork(
       header,
       ...sections,
     ]);
-    await rename(draft, join(dir, FILE_NAME));
+    await rename(draft, join(dir, FILE_NAME)).catch(error => {
+      // A process that started alongside swept the draft away, and writes its own.
+      if (error.code !== 'ENOENT') throw error;
+    });
   } finally {
     await rm(draft, { force: true });
   }
