@@ -1,3 +1,11 @@
+/** An event stream has no end, so it reads as empty. */
+export async function readBody(response: Response): Promise<Buffer> {
+  if (!response.headers.get('content-type')?.includes('event-stream'))
+    return Buffer.from(await response.arrayBuffer());
+  await response.body?.cancel();
+  return Buffer.alloc(0);
+}
+
 /** Calls a server over HTTP. `body` is parsed JSON, text, or a Buffer, by the answer's type. */
 export function createClient(url: string, token?: string) {
   async function send(
@@ -18,7 +26,7 @@ export function createClient(url: string, token?: string) {
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
     });
     const type = response.headers.get('content-type') ?? '';
-    const bytes = Buffer.from(await response.arrayBuffer());
+    const bytes = await readBody(response);
     const text = /^text\/|xml|json/.test(type) ? bytes.toString() : undefined;
     return {
       status: response.status,

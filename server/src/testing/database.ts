@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
-import manifest from '../../package.json' with { type: 'json' };
+import { extract } from 'tar';
+import manifest from '../../../package.json' with { type: 'json' };
 import { openInMemory } from '../lib/db/embedded.ts';
 
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
 /** Creating a database takes seconds, and loading a dump of an empty one a fraction of that. */
-async function emptyDump() {
+async function emptyDumpFile() {
   const version = manifest.dependencies['@electric-sql/pglite'];
   const file = join(
     tmpdir(),
@@ -24,10 +25,11 @@ async function emptyDump() {
     await rename(draft, file);
     await client.close();
   }
-  return new Blob([await readFile(file)]);
+  return file;
 }
 
-export const openTestPglite = async () => openInMemory(await emptyDump());
+export const openTestPglite = async () =>
+  openInMemory(new Blob([await readFile(await emptyDumpFile())]));
 
 async function execute(url: string, statement: string) {
   const client = new pg.Client(url);
@@ -43,4 +45,14 @@ export async function createTestDatabase(serverUrl: string) {
     url: Object.assign(new URL(serverUrl), { pathname: name }).href,
     drop: () => execute(serverUrl, `drop database ${name} with (force)`),
   };
+}
+
+/** The settings that say where a server's data is. */
+export type Store = { DATA_DIR: string; DATABASE_URL?: string };
+
+/** Puts an empty embedded database in a data folder, faster than a first start does. */
+export async function fillDataDir(dataDir: string): Promise<void> {
+  const cwd = join(dataDir, 'postgres');
+  await mkdir(cwd);
+  await extract({ file: await emptyDumpFile(), cwd });
 }

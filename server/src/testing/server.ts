@@ -10,7 +10,12 @@ import type { Logger } from '../lib/logger.ts';
 import { readSettings, type Flags } from '../lib/settings.ts';
 import { startServer } from '../server.ts';
 import { createClient } from './client.ts';
-import { createTestDatabase, openTestPglite, postgresUrl } from './database.ts';
+import {
+  createTestDatabase,
+  openTestPglite,
+  postgresUrl,
+  type Store,
+} from './database.ts';
 
 export const ADMIN_TOKEN = 'the-operator-in-tests';
 export const PASSWORD = 'correct horse battery';
@@ -20,48 +25,14 @@ export interface TestOptions extends Flags {
   /** Served beside the real ones. */
   routes?: Routes;
   logger?: Logger;
+  /** Where the data is, if it is to outlive the server. */
+  store?: Store;
 }
 
-/**
- * A real server on a free loopback port, with an empty database: in memory, or on the PostgreSQL
- * server of TEST_DATABASE_URL. No timed job runs.
- */
-export async function startTestServer({
-  env,
-  routes,
-  logger,
-  ...flags
-}: TestOptions = {}) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'route-crew-test-'));
-  const needsEmbedded = flags.sample || flags.standIns;
-  const postgres =
-    postgresUrl && !needsEmbedded && !env?.DATABASE_URL
-      ? await createTestDatabase(postgresUrl)
-      : undefined;
-  const settings = readSettings(
-    {
-      PORT: '0',
-      DATA_DIR: dataDir,
-      DATABASE_URL: postgres?.url,
-      ADMIN_TOKEN,
-      ADDRESS_RATE_LIMIT: '10000000',
-      LOG_LEVEL: 'warn',
-      ...env,
-    },
-    flags,
-  );
-  const server = await startServer(settings, {
-    database: settings.databaseUrl ? undefined : await openTestPglite(),
-    routes: { ...routing, ...routes },
-    timedJobs: false,
-    logger,
-  });
-  const { url, services } = server;
+/** The callers of the server at this address. */
+export function clientsOf(url: string) {
   const withToken = (token?: string) => createClient(url, token);
-
   return {
-    ...server,
-    db: services.db,
     withToken,
     anonymous: withToken(),
     admin: withToken(ADMIN_TOKEN),
@@ -95,10 +66,60 @@ export async function startTestServer({
         user,
       };
     },
+  };
+}
+
+export const TEST_ENV = {
+  PORT: '0',
+  ADMIN_TOKEN,
+  ADDRESS_RATE_LIMIT: '10000000',
+  LOG_LEVEL: 'warn',
+};
+
+/**
+ * A real server on a free loopback port, with an empty database: in memory, or on the PostgreSQL
+ * server of TEST_DATABASE_URL. No timed job runs.
+ */
+export async function startTestServer({
+  env,
+  routes,
+  logger,
+  store,
+  ...flags
+}: TestOptions = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'route-crew-test-'));
+  const needsEmbedded = flags.sample || flags.standIns;
+  const postgres =
+    postgresUrl && !needsEmbedded && !store && !env?.DATABASE_URL
+      ? await createTestDatabase(postgresUrl)
+      : undefined;
+  const settings = readSettings(
+    {
+      ...TEST_ENV,
+      DATA_DIR: dataDir,
+      DATABASE_URL: postgres?.url,
+      ...store,
+      ...env,
+    },
+    flags,
+  );
+  const server = await startServer(settings, {
+    database:
+      settings.databaseUrl || store ? undefined : await openTestPglite(),
+    routes: { ...routing, ...routes },
+    timedJobs: false,
+    logger,
+  });
+  const { url, services } = server;
+
+  return {
+    ...server,
+    ...clientsOf(url),
+    db: services.db,
 
     /** A client with a watch's token for that user. */
     watchOf: async (user: { id: string }) =>
-      withToken(await startSession(services.db, user.id, 'watch')),
+      createClient(url, await startSession(services.db, user.id, 'watch')),
 
     async stop() {
       await server.stop();
