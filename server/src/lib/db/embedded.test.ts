@@ -3,6 +3,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { spawnProgram } from '../../testing/process.ts';
+import { newStore } from '../../testing/store.ts';
 import { openEmbedded } from './embedded.ts';
 import { users } from './schema/users.ts';
 
@@ -25,3 +27,21 @@ test('each commit is synced to disk, and a read is not', async () => {
   }
   await close();
 });
+
+test('a log that cannot be written ends the process, with a message', async () => {
+  const script = `
+    import { rmSync } from 'node:fs';
+    import { openEmbedded } from './server/src/lib/db/embedded.ts';
+    const { db } = await openEmbedded(process.env.DATA_DIR);
+    await db.execute('select pg_switch_wal()');
+    rmSync(process.env.DATA_DIR + '/postgres/pg_wal', { recursive: true });
+    await db.execute('create table after (n int)');`;
+  const { exited } = spawnProgram(
+    [process.execPath, '--input-type=module', '--eval', script],
+    await newStore('embedded'),
+  );
+  expect(await exited).toEqual({
+    code: 1,
+    output: expect.stringMatching(/^The database in .* cannot go on/),
+  });
+}, 120_000);

@@ -1,0 +1,207 @@
+import {
+  existsSync,
+  globSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { sql } from 'drizzle-orm';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { backUp } from './lib/backup/back-up.ts';
+import { countApplied, readMigrations } from './lib/backup/migrations.ts';
+import { restore } from './lib/backup/restore.ts';
+import { addFlashRun, filesOfPhoto, ok } from './lib/crews/testing/crews.ts';
+import { connectEmbedded } from './lib/db/embedded.ts';
+import { migrationsFolder } from './lib/db/migrations.ts';
+import { connectPostgres } from './lib/db/postgres.ts';
+import { removeDiscardedPhotos } from './lib/photos/removal.ts';
+import { postgresUrl, type Store } from './testing/database.ts';
+import { startTestServer } from './testing/index.ts';
+import { runCommand } from './testing/process.ts';
+import { createScene, fillScene, recentRun } from './testing/scene.ts';
+import { newStore, readEverything, temporaryFolder } from './testing/store.ts';
+
+const RELEASED = join(import.meta.dirname, '../fixtures/0.1.0/backup.gz');
+const slow = { timeout: 300_000 };
+
+async function connect({ DATA_DIR, DATABASE_URL }: Store) {
+  const connection = await (DATABASE_URL
+    ? connectPostgres(DATABASE_URL)
+    : connectEmbedded(DATA_DIR));
+  onTestFinished(connection.close);
+  return connection.db;
+}
+
+async function withServer(store: Store, work) {
+  const server = await startTestServer({ store });
+  return work(server).finally(server.stop);
+}
+
+const photosIn = ({ DATA_DIR }: Store) =>
+  globSync('*/*/*.jpg', { cwd: DATA_DIR })
+    .sort()
+    .map(path => [path, readFileSync(join(DATA_DIR, path), 'hex')]);
+
+test('the commands carry everything from engine to engine', slow, async () => {
+  const file = join(await temporaryFolder(), 'backup.gz');
+  let source = await newStore('embedded');
+  const { scene, tables } = await withServer(source, async server => ({
+    scene: await fillScene(createScene(server)),
+    tables: await readEverything(server.db),
+  }));
+  const photos = photosIn(source);
+  expect(photos).toHaveLength(1);
+
+  for (const engine of postgresUrl ? ['postgres', 'embedded'] : ['embedded']) {
+    const target = await newStore(engine);
+    expect(await runCommand(source, 'backup', file)).toEqual({
+      code: 0,
+      output: expect.stringMatching(/rows and 1 photos/),
+    });
+    expect(statSync(file).mode & 0o077).toBe(0);
+    expect(await runCommand(target, 'restore', file)).toEqual({
+      code: 0,
+      output: expect.stringMatching(/^Restored/),
+    });
+    expect(
+      await withServer(target, server => readEverything(server.db)),
+    ).toEqual(tables);
+    expect(photosIn(target)).toEqual(photos);
+    source = target;
+  }
+
+  // Each of these takes a number from a sequence.
+  await withServer(source, async server => {
+    const [owner, member, clerk] = ['owner', 'member', 'clerk'].map(name =>
+      server.withToken(scene[name].token),
+    );
+    await ok(clerk.put('/staff/stock', { sizeMm: 280, pairs: 1 }));
+    await ok(member.post('/runs', recentRun()));
+    const { id } = await addFlashRun(owner, scene.crew.id);
+    expect(
+      (await ok(member.get('/notifications'))).notifications[0].flashRunId,
+    ).toBe(id);
+  });
+});
+
+test('a backup of a folder with no database says so, and makes none', async () => {
+  const DATA_DIR = await temporaryFolder();
+  expect(
+    await runCommand({ DATA_DIR }, 'backup', join(DATA_DIR, 'file')),
+  ).toEqual({
+    code: 1,
+    output: expect.stringMatching(/^There is no database in/),
+  });
+  expect(globSync('*', { cwd: DATA_DIR })).toEqual([]);
+});
+
+test(
+  'a restore is all or nothing, migrates onward, and takes only an empty database',
+  slow,
+  async () => {
+    const store = await newStore();
+    const db = await connect(store);
+    const whole = readFileSync(RELEASED);
+    const edited = (from, to) =>
+      gzipSync(gunzipSync(whole).toString().replace(from, to));
+    const file = join(await temporaryFolder(), 'backup.gz');
+
+    for (const [bytes, refusal] of [
+      [Buffer.from('text'), /not a backup/],
+      [whole.subarray(0, -4), /cut short/],
+      [edited(/\{"is":"end".*\n/, ''), /cut short/],
+      [edited(/("is":"photo","key":")[^"]+/, '$1../../x'), /damaged/],
+      [edited('"name":"users"', '"name":"pg_authid"'), /damaged/],
+      [edited('0000_init', '9999_later'), /later release/],
+      // A row whose owner is nobody.
+      [
+        edited(/("name":"users".*\n.*?\[\[")\w{8}/, '$100000000'),
+        /foreign key/i,
+      ],
+    ]) {
+      writeFileSync(file, bytes);
+      await expect(restore(db, store.DATA_DIR, file)).rejects.toThrow(refusal);
+      expect(await readEverything(db)).toEqual({});
+      expect(photosIn(store)).toEqual([]);
+    }
+
+    const later = {
+      tag: '9999_later',
+      sql: ['alter table users rename column nickname to name'],
+      hash: '',
+      folderMillis: Number.MAX_SAFE_INTEGER,
+      bps: true,
+    };
+    const migrations = [...readMigrations(migrationsFolder), later];
+    await restore(db, store.DATA_DIR, RELEASED, migrations);
+    expect(await countApplied(db)).toBe(migrations.length);
+    const restored = await readEverything(db);
+    expect(restored.users.join()).toContain('"name":"Owner"');
+
+    await expect(restore(db, store.DATA_DIR, RELEASED)).rejects.toThrow(
+      /not empty/,
+    );
+    expect(await readEverything(db)).toEqual(restored);
+    expect(photosIn(store)).toHaveLength(1);
+    expect(existsSync(join(store.DATA_DIR, 'restoring'))).toBe(false);
+  },
+);
+
+describe.runIf(postgresUrl)('while a server runs on PostgreSQL', () => {
+  test(
+    'a backup holds one moment, with a photo that is deleted meanwhile',
+    slow,
+    async () => {
+      const [source, target] = [await newStore(), await newStore()];
+      const file = join(await temporaryFolder(), 'backup.gz');
+      const before = await withServer(source, async server => {
+        const scene = createScene(server);
+        const [owner, post, photo] = [
+          await scene.owner(),
+          await scene.post(),
+          await scene.photo(),
+        ];
+        const before = await readEverything(server.db);
+
+        // The backup is held up at the first table that it reads.
+        const [blocker, reader] = [
+          await connect(source),
+          await connectPostgres(source.DATABASE_URL),
+        ];
+        await blocker.execute(sql`begin; lock table body_entries`);
+        const backup = backUp(reader.db, source.DATA_DIR, file).finally(
+          reader.close,
+        );
+        const waiting = sql`select 1 from pg_locks where not granted and relation = 'body_entries'::regclass
+        and database = (select oid from pg_database where datname = current_database())`;
+        await expect
+          .poll(async () => (await server.db.execute(waiting)).rows, slow)
+          .toHaveLength(1);
+        await ok(owner.delete(`/posts/${post.id}`));
+        await ok(owner.post('/runs', recentRun(1100, 9)));
+        await blocker.execute(sql`rollback`);
+        expect(await backup).toMatchObject({ photos: 1, missingPhotos: 0 });
+
+        await expect
+          .poll(
+            () =>
+              removeDiscardedPhotos(server.services).then(() =>
+                filesOfPhoto(server, photo),
+              ),
+            slow,
+          )
+          .toEqual([]);
+        return before;
+      });
+
+      // A server that has started, and has no accounts yet, is as good as empty.
+      await withServer(target, async server => {
+        await server.anonymous.post('/auth/nonce');
+        expect((await runCommand(target, 'restore', file)).code).toBe(0);
+        expect(await readEverything(server.db)).toEqual(before);
+      });
+    },
+  );
+});
