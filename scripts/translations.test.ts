@@ -9,10 +9,7 @@ const read = pattern =>
     exclude: ['**/*.test.*', '**/testing/**'],
   }).map(file => readFileSync(join(app, file), 'utf8'));
 
-const korean = Object.assign(
-  {},
-  ...read('assets/locales/*ko.json').map(text => JSON.parse(text)),
-);
+const korean = JSON.parse(read('assets/locales/ko.json')[0]);
 const used = new Set(
   read('src/**/*.{ts,tsx}').flatMap(source =>
     [...source.matchAll(/\bt\(\s*(['"])((?:\\.|(?!\1).)+)\1/g)].map(

@@ -12,7 +12,7 @@ export function FlashRunTag({ run }: { run: FlashRun }) {
   const isHost = useUser()?.id === run.hostId;
   if (run.status === 'cancelled')
     return <Tag tone="danger" label={t('Cancelled')} />;
-  if (run.status === 'done') return <Tag label={t('Finished')} />;
+  if (run.status === 'done') return <Tag label={t('Ended')} />;
   if (run.status === 'started')
     return <Tag tone="brand" label={t('Started')} />;
   if (run.joined)
