@@ -1,23 +1,17 @@
 import { schedule } from 'node-cron';
 import type { Services } from '../lib/services.ts';
 import { accountJobs } from './account.ts';
-import { bodyJobs } from './body.ts';
-import { coursesJobs } from './courses.ts';
 import { crewsJobs } from './crews.ts';
 import { databaseJobs } from './database.ts';
 import type { Job } from './job.ts';
 import { rentalsJobs } from './rentals.ts';
-import { runsJobs } from './runs.ts';
 import { watchJobs } from './watch.ts';
 
 export const jobs: Job[] = [
   ...databaseJobs,
   ...accountJobs,
-  ...coursesJobs,
-  ...runsJobs,
   ...rentalsJobs,
   ...crewsJobs,
-  ...bodyJobs,
   ...watchJobs,
 ];
 

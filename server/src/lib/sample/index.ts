@@ -6,20 +6,12 @@ import { randomPassword } from '../auth/passwords.ts';
 import { users } from '../db/schema/users.ts';
 import type { Services } from '../services.ts';
 import { updateProfile } from '../users/users.ts';
-import { addBodySamples } from './body.ts';
 import { addCoursesSamples } from './courses.ts';
 import { addCrewsSamples } from './crews.ts';
 import { addRentalsSamples } from './rentals.ts';
-import { addRunsSamples } from './runs.ts';
 
 /** In this order, so that an area can build on those before it. */
-const AREAS = [
-  addCoursesSamples,
-  addRunsSamples,
-  addRentalsSamples,
-  addCrewsSamples,
-  addBodySamples,
-];
+const AREAS = [addCoursesSamples, addRentalsSamples, addCrewsSamples];
 
 export type SampleAccounts = Record<'runner' | 'staff', Credentials>;
 

@@ -1,3 +1,0 @@
-import type { AddSamples } from './context.ts';
-
-export const addBodySamples: AddSamples = async () => {};
