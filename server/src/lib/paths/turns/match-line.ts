@@ -3,6 +3,7 @@ import {
   segmentAt,
   type MeasuredLine,
 } from '@route-crew/core/geo/line';
+import { simplify } from '@route-crew/core/geo/simplify';
 import { COST_PER_M, reversed } from '../network.ts';
 import type { Job } from '../job.ts';
 import { placesNear, type Place } from '../routing/places.ts';
@@ -15,6 +16,10 @@ const STRAY_M = 25;
 /** A segment this long was drawn, not recorded. Unless it was drawn on a path, it only crosses them. */
 const RULED_M = 60;
 const RULED_STRAY_M = 6;
+/** So was a stretch that keeps this straight for this long, however many points it has. */
+const STRAIGHT = { withinM: 1.2, forM: 150 };
+/** A straight stretch lies on the paths only if this much of it does. */
+const RULED_SHARE = 0.8;
 const CANDIDATES = 6;
 
 // Costs are negative logarithms of likelihood, roughly.
@@ -101,6 +106,38 @@ function addPassage(passages: Passage[], passage: Passage): void {
   }
 }
 
+/** How far from each sample its path may lie: 0 along a stretch that was ruled across the paths. */
+async function straysAlong(
+  { network }: Router,
+  line: MeasuredLine,
+  gaps: number,
+  job: Job,
+): Promise<Uint8Array> {
+  const spacingM = line.lengthM / gaps;
+  const straysM = Uint8Array.from({ length: gaps + 1 }, (_, sample) => {
+    const segment = segmentAt(line, sample * spacingM);
+    const lengthM = line.alongM[segment + 1]! - line.alongM[segment]!;
+    return lengthM > RULED_M ? RULED_STRAY_M : STRAY_M;
+  });
+
+  const bends = new Set(simplify(line.points, STRAIGHT.withinM));
+  const bendsM = line.alongM.filter((_, i) => bends.has(line.points[i]!));
+  for (let i = 1; i < bendsM.length; i++) {
+    if (bendsM[i]! - bendsM[i - 1]! < STRAIGHT.forM) continue;
+    const first = Math.ceil(bendsM[i - 1]! / spacingM);
+    const end = Math.floor(bendsM[i]! / spacingM) + 1;
+    let onPaths = 0;
+    for (let sample = first; sample < end; sample++) {
+      if (job.due) await job.giveWay();
+      const point = pointAt(line, sample * spacingM);
+      if (placesNear(network, point, RULED_STRAY_M).length > 0) onPaths++;
+    }
+    const follows = onPaths >= RULED_SHARE * (end - first);
+    straysM.fill(follows ? RULED_STRAY_M : 0, first, end);
+  }
+  return straysM;
+}
+
 /**
  * Finds the paths that a line follows, without moving it: Viterbi's algorithm over samples
  * of the line, with one more state for being off the paths.
@@ -113,17 +150,14 @@ export async function matchLine(
   const { network } = router;
   const gaps = Math.max(1, Math.ceil(line.lengthM / SPACING_M));
   const spacingM = line.lengthM / gaps;
+  const straysM = await straysAlong(router, line, gaps, job);
   let states: State[] = [];
   for (let sample = 0; sample <= gaps; sample++) {
     if (job.due) await job.giveWay();
-    const atM = sample * spacingM;
-    const segment = segmentAt(line, atM);
-    const ruled = line.alongM[segment + 1]! - line.alongM[segment]! > RULED_M;
-    const places = placesNear(
-      network,
-      pointAt(line, atM),
-      ruled ? RULED_STRAY_M : STRAY_M,
-    );
+    const strayM = straysM[sample]!;
+    const places = strayM
+      ? placesNear(network, pointAt(line, sample * spacingM), strayM)
+      : [];
     states = [...places.slice(0, CANDIDATES), null]
       .map(place => bestWayTo(router, place, states, spacingM))
       .sort((a, b) => a.cost - b.cost);
