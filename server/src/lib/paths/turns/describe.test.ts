@@ -220,6 +220,37 @@ test('a square ruled across the city has its three corners and no fork', async (
   expect(turns.map(turn => turn.angleDeg)).toEqual([-90, -90, -90]);
 });
 
+test.each([10, 50, 600])(
+  'squares with a point every %i m have only their corners, wherever they lie',
+  async everyM => {
+    const random = seededRandom(everyM);
+    for (let i = 0; i < 20; i++) {
+      const [east, north] = [random(), random()].map(share => share * 2000 - 1000);
+      const outline = measureLine(
+        [[0, 0], [600, 0], [600, 600], [0, 600], [0, 0]].map(([x, y]) =>
+          offsetBy([57.7, 11.97], east + x, north + y),
+        ),
+      );
+      const square = Array.from({ length: 2400 / everyM + 1 }, (_, point) =>
+        pointAt(outline, point * everyM),
+      );
+      const { turns } = await city.describe(square);
+      expect(turns.map(turn => turn.angleDeg)).toEqual([-90, -90, -90]);
+    }
+  },
+);
+
+test('a curve that runs along a path for a moment takes no fork from it', async () => {
+  const paths = await sketchPaths(
+    [FOOTWAY, [0, -70], [0, 0], [-15, 70]],
+    [FOOTWAY, [0, 0], towards(15)],
+  );
+  const arc = Array.from({ length: 81 }, (_, i) => (i - 40) / 40).map(angle =>
+    at(400 * Math.cos(angle) - 400, 400 * Math.sin(angle)),
+  );
+  expect((await paths.describe(arc)).turns).toEqual([]);
+});
+
 test('any scribble over the city keeps its corners, and its turns are in order', async () => {
   const metres = fc.integer({ min: -600, max: 600 });
   const scribble = fc.array(

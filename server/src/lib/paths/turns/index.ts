@@ -13,7 +13,7 @@ import { Job } from '../job.ts';
 import type { Router } from '../routing/router.ts';
 import type { LineDescription } from '../types.ts';
 import { forkAt, type Fork } from './forks.ts';
-import { matchLine, type Match } from './match-line.ts';
+import { liesOnPathsAt, matchLine, type Match } from './match-line.ts';
 import { streetAfter } from './streets.ts';
 
 /** A fork this near a corner or an end of the line gets no cue of its own. */
@@ -47,9 +47,10 @@ async function withForks(
   network: Network,
   line: MeasuredLine,
   corners: Turn[],
-  { passages }: Match,
+  match: Match,
   job: Job,
 ): Promise<Turn[]> {
+  const { passages } = match;
   const turns: Omit<Turn, 'index'>[] = [];
   let next = 0;
   let lastForkM = -Infinity;
@@ -59,7 +60,7 @@ async function withForks(
     const behindM = turns.at(-1)?.distFromStartM ?? 0;
     const aheadM = corners[next]?.distFromStartM ?? line.lengthM;
     if (atM - behindM < QUIET_M || aheadM - atM < QUIET_M) continue;
-    if (atM - lastForkM < FORKS_APART_M) continue;
+    if (atM - lastForkM < FORKS_APART_M || !liesOnPathsAt(match, atM)) continue;
     if (job.due) await job.giveWay();
     const fork = forkAt(network, line, passages, i);
     if (!fork) continue;

@@ -30,6 +30,9 @@ const COST_PER_DETOUR_M = 0.2;
 const strayCost = (offM: number) => Math.log1p(offM) * 0.6 + (offM / 15) ** 2;
 const ROUTE_LIMITS = { costLimit: 4 * SPACING_M * COST_PER_M };
 
+/** A line only crosses the paths where its samples, so many on each side, cost more than this on average. */
+const FIT = { samples: 14, worstCost: 2.5 };
+
 /** A match that leaves the line's path for less than this is noise. */
 const SPUR_M = 25;
 
@@ -43,6 +46,8 @@ export interface Passage {
 export interface Match {
   /** The chain under each of the evenly spaced samples, or -1 off the paths. */
   chains: Int32Array;
+  /** The cost of the match up to each sample. */
+  costs: Float64Array;
   spacingM: number;
   passages: Passage[];
 }
@@ -181,5 +186,14 @@ export async function matchLine(
     }
   });
   const chains = Int32Array.from(likeliest, ({ place }) => place?.chain ?? -1);
-  return { chains, spacingM, passages };
+  const costs = Float64Array.from(likeliest, ({ cost }) => cost);
+  return { chains, costs, spacingM, passages };
+}
+
+/** Among dense paths any line matches something, so a junction counts only where the match is good all around it. */
+export function liesOnPathsAt({ costs, spacingM }: Match, atM: number): boolean {
+  const sample = Math.round(atM / spacingM);
+  const first = Math.max(0, sample - FIT.samples);
+  const last = Math.min(costs.length - 1, sample + FIT.samples);
+  return costs[last]! - costs[first]! <= FIT.worstCost * (last - first);
 }
