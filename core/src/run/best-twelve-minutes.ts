@@ -1,14 +1,17 @@
 import type { Reading } from './odometer.ts';
+import { isTooFast } from './run.ts';
 
 const WINDOW_MS = 720_000;
 /** Cooper's formula means nothing for a stroll, and nobody has run further. */
 const LEAST_M = 1000;
 const MOST_M = 4800;
 const SHORTEST_GAP_MS = 15_000;
+/** Whoever goes too fast for this long is on wheels. */
+const RIDE_MS = 60_000;
 
 /**
  * The most ground covered in 720 seconds on end, or null. `stretches` are the
- * parts of a run between its pauses; a signal gap parts them further.
+ * parts of a run between its pauses; a signal gap or a ride parts them further.
  */
 export function bestTwelveMinutesM(
   stretches: readonly Reading[][],
@@ -20,7 +23,7 @@ export function bestTwelveMinutesM(
     if (metres > bestM && metres <= MOST_M) bestM = metres;
   };
 
-  for (const readings of stretches) {
+  for (const readings of stretches.flatMap(withoutRides)) {
     let first = 0;
     for (let end = 1; end < readings.length; end++) {
       const before = readings[end - 1]!;
@@ -42,6 +45,27 @@ export function bestTwelveMinutesM(
     }
   }
   return bestM >= LEAST_M ? bestM : null;
+}
+
+/** The bus home, with the run still recording, leaves the average low enough to count. */
+function withoutRides(readings: Reading[]): Reading[][] {
+  const onFoot: Reading[][] = [];
+  let alighted = 0;
+  let from = 0;
+  readings.forEach((now, end) => {
+    while (from < end && readings[from + 1]!.t <= now.t - RIDE_MS) from++;
+    const { t, distanceM } = readings[from]!;
+    const ridden =
+      now.t - t >= RIDE_MS &&
+      isTooFast({
+        distanceM: now.distanceM - distanceM,
+        durationS: (now.t - t) / 1000,
+      });
+    if (!ridden) return;
+    if (from > alighted) onFoot.push(readings.slice(alighted, from + 1));
+    alighted = end;
+  });
+  return [...onFoot, readings.slice(alighted)];
 }
 
 const distanceAt = (a: Reading, b: Reading, t: number): number =>

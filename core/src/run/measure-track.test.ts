@@ -259,6 +259,14 @@ describe('the analysis', () => {
   );
 
   test.each([
+    ['after', [300, 300, 300, 90, 90, 90]],
+    ['before', [90, 90, 90, 300, 300, 300]],
+    ['between', [400, 400, 90, 300, 300, 300]],
+  ])('leaves a ride %s the running out of the best 12 minutes', (_, paces) => {
+    expect(measureTrack(kilometres(paces)).best12MinM).toBe(2400);
+  });
+
+  test.each([
     ['a second short', 2397, 300],
     ['under 1,000 m', 2000, 730],
     ['over 4,800 m', 6000, 148],
