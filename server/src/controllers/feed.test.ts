@@ -145,3 +145,23 @@ test('someone else’s course leaves the feed when it turns private', async () =
     'not_found',
   ]);
 });
+
+test('a course that its author makes private is shut to their crew, but for a flash run to come', async () => {
+  const {
+    crew,
+    path,
+    people: [ann, bo],
+  } = await crewOf(server, 2);
+  const [past, coming] = [await addCourse(ann), await addCourse(ann)];
+  await ok(ann.post(`${path}/posts`, { courseId: past.id }));
+  await addFlashRun(ann, crew.id, { courseId: past.id });
+  advanceClock(5 * HOUR);
+  await addFlashRun(ann, crew.id, { courseId: coming.id });
+  await ok(bo.put(`/courses/${past.id}/save`));
+
+  for (const { id } of [past, coming])
+    await ok(ann.patch(`/courses/${id}`, { visibility: 'private' }));
+  expect((await bo.get(`/courses/${past.id}`)).status).toBe(404);
+  expect((await ok(bo.get('/me/saved-courses'))).courses).toEqual([]);
+  expect((await bo.get(`/courses/${coming.id}`)).status).toBe(200);
+});

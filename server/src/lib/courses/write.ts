@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { CourseChange, CourseInput } from '@route-crew/core/course/course';
 import { eq } from 'drizzle-orm';
 import { createOnce } from '../create-once.ts';
+import { withdrawFromCrews } from '../crews/attached-courses.ts';
 import { onlyRow } from '../db/rows.ts';
 import { courseLines } from '../db/schema/course-lines.ts';
 import { courses } from '../db/schema/courses.ts';
@@ -104,6 +105,8 @@ export async function changeCourse(
         .set(shape.line)
         .where(eq(courseLines.courseId, id));
     if (change.spots) await setCourseSpots(tx, after, change.spots);
+    if (before.visibility === 'public' && after.visibility === 'private')
+      await withdrawFromCrews(tx, after);
     await followChange(tx, before, after);
   });
   return readDetail(services, id, { userId });

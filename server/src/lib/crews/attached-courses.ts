@@ -1,6 +1,9 @@
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { DONE_AFTER_MS } from '@route-crew/core/crew/flash-run';
+import { and, eq, inArray, lte, or } from 'drizzle-orm';
 import { readableBy, requireCourse } from '../courses/access.ts';
 import { courses } from '../db/schema/courses.ts';
+import { flashRuns } from '../db/schema/flash-runs.ts';
+import { posts } from '../db/schema/posts.ts';
 import type { Db, Tx } from '../db/types.ts';
 import { forbidden } from '../errors.ts';
 import { sharedWithCrew } from './course-access.ts';
@@ -57,4 +60,28 @@ export async function withCourses<Row extends { courseId: string | null }>(
     const course = byId.get(row.courseId ?? '') ?? null;
     return { ...row, course, courseId: course?.id ?? null };
   });
+}
+
+/**
+ * For a course that stops being public: what its author attached meanwhile would keep it open
+ * to whoever joins those crews. A flash run that is still to be run keeps its course.
+ */
+export async function withdrawFromCrews(
+  tx: Tx,
+  { id, authorId }: { id: string; authorId: string },
+): Promise<void> {
+  await tx
+    .update(posts)
+    .set({ courseId: null })
+    .where(and(eq(posts.courseId, id), eq(posts.authorId, authorId)));
+  await tx
+    .update(flashRuns)
+    .set({ courseId: null })
+    .where(
+      and(
+        eq(flashRuns.courseId, id),
+        eq(flashRuns.hostId, authorId),
+        lte(flashRuns.startsAt, new Date(Date.now() - DONE_AFTER_MS)),
+      ),
+    );
 }
