@@ -1,5 +1,6 @@
 import type { MemberStatus } from '@route-crew/core/crew/crew';
 import { and, eq, sql } from 'drizzle-orm';
+import { nextInstant } from '../db/next-instant.ts';
 import { onlyRow } from '../db/rows.ts';
 import { crewMembers } from '../db/schema/crew-members.ts';
 import { crews } from '../db/schema/crews.ts';
@@ -61,13 +62,16 @@ export async function listMembers(
   return { members: items, nextCursor };
 }
 
+const nextJoinedAt = (tx: Tx, crewId: string) =>
+  nextInstant(tx, crewMembers.joinedAt, eq(crewMembers.crewId, crewId));
+
 export const joinCrew = (db: Db, crewId: string, userId: string) =>
   db.transaction(async tx => {
     const { joinMode } = await lockCrew(tx, crewId, userId);
     const status = joinMode === 'open' ? 'active' : 'pending';
     await tx
       .insert(crewMembers)
-      .values({ crewId, userId, status })
+      .values({ crewId, userId, status, joinedAt: await nextJoinedAt(tx, crewId) })
       .onConflictDoNothing();
     const member = await readMember(tx, crewId, userId);
     if (member.status === 'removed')
@@ -98,7 +102,7 @@ export const approveMember = (db: Db, decision: Decision) =>
     if (member.status !== 'active')
       await tx
         .update(crewMembers)
-        .set({ status: 'active', joinedAt: new Date() })
+        .set({ status: 'active', joinedAt: await nextJoinedAt(tx, crewId) })
         .where(memberRow(crewId, userId));
     return readMember(tx, crewId, userId);
   });

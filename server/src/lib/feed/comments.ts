@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { createOnce } from '../create-once.ts';
 import { activeIn, lockCrew } from '../crews/membership.ts';
+import { nextInstant } from '../db/next-instant.ts';
 import { comments } from '../db/schema/comments.ts';
 import { posts } from '../db/schema/posts.ts';
 import { users } from '../db/schema/users.ts';
@@ -58,7 +59,8 @@ export const addComment = (
       await lockCrew(tx, crewId, authorId);
       // The post or the membership may have gone during the wait.
       found(await readablePost(tx, input.postId, authorId).for('key share'));
-      await tx.insert(comments).values({ ...input, id, authorId });
+      const createdAt = await nextInstant(tx, comments.createdAt, eq(comments.postId, input.postId));
+      await tx.insert(comments).values({ ...input, id, authorId, createdAt });
     },
     read: async (tx, id) =>
       (await selectComments(tx).where(eq(comments.id, id)))[0],

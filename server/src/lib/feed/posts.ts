@@ -9,6 +9,7 @@ import {
   lockCrew,
   requireMember,
 } from '../crews/membership.ts';
+import { nextInstant } from '../db/next-instant.ts';
 import { comments } from '../db/schema/comments.ts';
 import { photos } from '../db/schema/photos.ts';
 import { posts } from '../db/schema/posts.ts';
@@ -95,7 +96,8 @@ export const createPost = (
       await lockAsMember(tx, crewId, authorId);
       if (runId && !(await ownsRun(tx, authorId, runId))) throw notFound('run');
       if (courseId) await requireAttachable(tx, courseId, crewId, authorId);
-      await tx.insert(posts).values({ ...post, id, authorId });
+      const createdAt = await nextInstant(tx, posts.createdAt, eq(posts.crewId, crewId));
+      await tx.insert(posts).values({ ...post, id, authorId, createdAt });
       await attachPhotos(tx, photoKeys, id, authorId);
     },
     read: (tx, id) => findPost(tx, id, authorId),
