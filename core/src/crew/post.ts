@@ -20,7 +20,6 @@ export const postSchema = z
     photoKeys: z
       .array(id)
       .max(PHOTO_LIMITS.perPost)
-      .refine(keys => new Set(keys).size === keys.length, 'A photo is repeated')
       .default([]),
     runId: id.nullish(),
     courseId: id.nullish(),

@@ -81,7 +81,6 @@ test('a photo is its owner’s until posted, then the members’, and goes with 
 
   const post = await ok(ann.post(`${path}/posts`, { photoKeys }));
   expect(post.photoKeys).toEqual(photoKeys);
-  expect((await ann.post(`${path}/posts`, { photoKeys })).status).toBe(422);
   await ok(ann.delete(`${path}/members/${cy.id}`));
   expect(await Promise.all([bo, cy, server.anonymous].map(statusFor))).toEqual([
     200, 404, 401,
@@ -90,6 +89,32 @@ test('a photo is its owner’s until posted, then the members’, and goes with 
   await ok(ann.delete(`/posts/${post.id}`));
   expect(await statusFor(ann)).toBe(404);
   expect(photoKeys.flatMap(key => filesOfPhoto(server, key))).toEqual([]);
+});
+
+test('a photo may be posted again, and goes with its last post', async () => {
+  const {
+    path,
+    people: [ann, bo],
+  } = await crewOf(server, 2);
+  const other = await crewOf(server, 1);
+  const [cy] = other.people;
+  await ok(ann.post(`${other.path}/join`));
+  const key = await addPhoto(ann);
+  const photoKeys = [key, key];
+  const post = crew => ok(ann.post(`${crew}/posts`, { photoKeys }));
+  const statuses = () =>
+    Promise.all([bo, cy].map(async user => (await user.get(`/media/${key}`)).status));
+
+  const first = await post(path);
+  expect(first.photoKeys).toEqual(photoKeys);
+  expect(await statuses()).toEqual([200, 404]);
+  await post(other.path);
+  await post(other.path);
+  await ok(ann.delete(`/posts/${first.id}`));
+  expect(await statuses()).toEqual([404, 200]);
+
+  for (const user of [ann, cy]) await ok(user.post(`${other.path}/leave`));
+  expect(filesOfPhoto(server, key)).toEqual([]);
 });
 
 test('the sweep takes only uploads that have gone unused for a day', async () => {

@@ -1,20 +1,15 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { crewMembers } from '../db/schema/crew-members.ts';
 import { crews } from '../db/schema/crews.ts';
 import { posts } from '../db/schema/posts.ts';
-import { photos } from '../db/schema/photos.ts';
 import type { Tx } from '../db/types.ts';
 import { withdrawFromFlashRuns } from '../flash-runs/changes.ts';
-import { discardPhotos, removeDiscardedPhotos } from '../photos/removal.ts';
+import { detachPhotos, removeDiscardedPhotos } from '../photos/removal.ts';
 import type { Services } from '../services.ts';
 import { isActive, lockCrew, memberRow } from './membership.ts';
 
 async function deleteCrew(tx: Tx, crewId: string) {
-  const itsPosts = tx
-    .select({ id: posts.id })
-    .from(posts)
-    .where(eq(posts.crewId, crewId));
-  await discardPhotos(tx, inArray(photos.postId, itsPosts));
+  await detachPhotos(tx, eq(posts.crewId, crewId));
   await tx.delete(crews).where(eq(crews.id, crewId));
 }
 

@@ -11,14 +11,13 @@ import {
 } from '../crews/membership.ts';
 import { nextInstant } from '../db/next-instant.ts';
 import { comments } from '../db/schema/comments.ts';
-import { photos } from '../db/schema/photos.ts';
 import { posts } from '../db/schema/posts.ts';
 import { users } from '../db/schema/users.ts';
 import type { Db, Tx } from '../db/types.ts';
 import { forbidden, notFound } from '../errors.ts';
 import { pageByTime, type PageQuery } from '../paging.ts';
 import { attachPhotos } from '../photos/photos.ts';
-import { discardPhotos, removeDiscardedPhotos } from '../photos/removal.ts';
+import { detachPhotos, removeDiscardedPhotos } from '../photos/removal.ts';
 import { findSharedRuns, ownsRun } from '../runs/shared-run.ts';
 import type { Services } from '../services.ts';
 import { publicUserColumns } from '../users/users.ts';
@@ -28,9 +27,6 @@ const selectPosts = (db: Db) =>
     .select({
       ...getTableColumns(posts),
       author: publicUserColumns,
-      photoKeys: sql<string[]>`to_json(array(
-        select ${photos.key} from ${photos}
-        where ${eq(photos.postId, posts.id)} order by ${photos.position}))`,
       commentCount: sql<number>`(select count(*)::int from ${comments} where ${eq(comments.postId, posts.id)})`,
     })
     .from(posts)
@@ -82,10 +78,7 @@ export async function listPosts(
 export const createPost = (
   db: Db,
   authorId: string,
-  {
-    photoKeys,
-    ...post
-  }: PostInput & { id?: string | undefined; crewId: string },
+  post: PostInput & { id?: string | undefined; crewId: string },
 ) =>
   createOnce(db, {
     id: post.id,
@@ -98,7 +91,7 @@ export const createPost = (
       if (courseId) await requireAttachable(tx, courseId, crewId, authorId);
       const createdAt = await nextInstant(tx, posts.createdAt, eq(posts.crewId, crewId));
       await tx.insert(posts).values({ ...post, id, authorId, createdAt });
-      await attachPhotos(tx, photoKeys, id, authorId);
+      await attachPhotos(tx, post.photoKeys, authorId);
     },
     read: (tx, id) => findPost(tx, id, authorId),
   });
@@ -130,7 +123,7 @@ export async function deletePost(
   await services.db.transaction(async tx => {
     const [post] = await tx.select().from(posts).where(eq(posts.id, id));
     await lockForDeleting(tx, 'post', post, userId);
-    await discardPhotos(tx, eq(photos.postId, id));
+    await detachPhotos(tx, eq(posts.id, id));
     await tx.delete(posts).where(eq(posts.id, id));
   });
   await removeDiscardedPhotos(services);

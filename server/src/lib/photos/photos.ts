@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { createOnce } from '../create-once.ts';
 import { activeIn } from '../crews/membership.ts';
 import { photos } from '../db/schema/photos.ts';
@@ -46,7 +46,7 @@ export async function savePhoto(
   throw notFound('photo');
 }
 
-/** For its owner until it is posted, and then for that crew's active members. */
+/** For its owner until it is posted, and then for those crews' active members. */
 export async function readPhoto(
   { db, settings }: Services,
   key: string,
@@ -55,14 +55,17 @@ export async function readPhoto(
   const [photo] = await db
     .select({ key: photos.key })
     .from(photos)
-    .leftJoin(posts, eq(posts.id, photos.postId))
     .where(
       and(
         eq(photos.key, key),
         isNotNull(photos.ownerId),
         or(
-          and(isNull(photos.postId), eq(photos.ownerId, userId)),
-          activeIn(posts.crewId, userId),
+          and(eq(photos.postCount, 0), eq(photos.ownerId, userId)),
+          sql`exists (select from ${posts} where ${and(
+            eq(posts.authorId, photos.ownerId),
+            sql`${photos.key} = any(${posts.photoKeys})`,
+            activeIn(posts.crewId, userId),
+          )})`,
         ),
       ),
     );
@@ -71,24 +74,17 @@ export async function readPhoto(
   return jpeg;
 }
 
-/** A photo serves one post, by whoever uploaded it. */
+/** Counts one more post for each of these photos, which are the author's own uploads. */
 export async function attachPhotos(
   tx: Tx,
   keys: string[],
-  postId: string,
   ownerId: string,
 ): Promise<void> {
-  for (const [position, key] of keys.entries()) {
+  for (const key of new Set(keys.toSorted())) {
     const [attached] = await tx
       .update(photos)
-      .set({ postId, position })
-      .where(
-        and(
-          ownPhoto(key, ownerId),
-          eq(photos.stored, true),
-          isNull(photos.postId),
-        ),
-      )
+      .set({ postCount: sql`${photos.postCount} + 1` })
+      .where(and(ownPhoto(key, ownerId), eq(photos.stored, true)))
       .returning();
     if (!attached)
       throw invalid('unknown_photo', 'Upload the photos again.', {

@@ -1,8 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, inArray, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { isUnlocked } from '../db/locks.ts';
 import { photos } from '../db/schema/photos.ts';
-import type { Db } from '../db/types.ts';
+import { posts } from '../db/schema/posts.ts';
+import type { Tx } from '../db/types.ts';
 import type { Services } from '../services.ts';
 import { removePhotoFile, removePhotoParts } from './files.ts';
 
@@ -11,9 +12,24 @@ const BATCH = 500;
 /** A backup holds this, so that no file of its snapshot goes before it is copied. */
 export const PHOTO_FILES_LOCK = 'photo files';
 
-/** Makes these photos unreadable. `removeDiscardedPhotos` takes their files, after the commit. */
-export async function discardPhotos(db: Db, which: SQL): Promise<void> {
-  await db.update(photos).set({ ownerId: null }).where(which);
+/**
+ * For posts that are about to be deleted, under their crew's lock. A photo that no other
+ * post shows becomes unreadable, and `removeDiscardedPhotos` takes its file after the commit.
+ */
+export async function detachPhotos(tx: Tx, whichPosts: SQL): Promise<void> {
+  const left = sql`${photos.postCount} - going.post_count`;
+  await tx
+    .update(photos)
+    .set({
+      postCount: left,
+      ownerId: sql`case when ${left} > 0 then ${photos.ownerId} end`,
+    })
+    .from(
+      sql`(select photo_key, count(distinct ${posts.id})::int as post_count
+        from ${posts}, unnest(${posts.photoKeys}) photo_key
+        where ${whichPosts} group by photo_key) going`,
+    )
+    .where(eq(photos.key, sql`going.photo_key`));
 }
 
 /** Never fails the request that it follows: the sweep tries again. */
@@ -45,9 +61,9 @@ export async function removeDiscardedPhotos({
 /** Removes the uploads that no post has taken within a day. */
 export async function sweepPhotos(services: Services): Promise<void> {
   const dayAgo = new Date(Date.now() - millisecondsInDay);
-  await discardPhotos(
-    services.db,
-    and(isNull(photos.postId), lt(photos.createdAt, dayAgo))!,
-  );
+  await services.db
+    .update(photos)
+    .set({ ownerId: null })
+    .where(and(eq(photos.postCount, 0), lt(photos.createdAt, dayAgo)));
   await removeDiscardedPhotos(services);
 }

@@ -1,6 +1,5 @@
 import { boolean, index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { instantNow, primaryId } from '../columns.ts';
-import { posts } from './posts.ts';
 import { users } from './users.ts';
 
 /** A row comes before its file and goes after it, so that no crash leaves a file that nothing knows of. */
@@ -12,9 +11,9 @@ export const photos = pgTable(
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Whether the file has been written. */
     stored: boolean().notNull().default(false),
-    postId: uuid().references(() => posts.id, { onDelete: 'set null' }),
-    position: integer().notNull().default(0),
+    /** How many of its owner's posts show it. It goes with the last. */
+    postCount: integer().notNull().default(0),
     createdAt: instantNow(),
   },
-  table => [index().on(table.ownerId), index().on(table.postId)],
+  table => [index().on(table.ownerId)],
 );

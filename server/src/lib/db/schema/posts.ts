@@ -17,6 +17,8 @@ export const posts = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     text: text().notNull(),
+    /** Write it through lib/photos, which counts each photo's posts. */
+    photoKeys: uuid().array().notNull().default([]),
     runId: uuid().references(() => runs.id, { onDelete: 'set null' }),
     courseId: uuid().references(() => courses.id, { onDelete: 'set null' }),
     createdAt: instantNow(),
