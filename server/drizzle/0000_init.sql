@@ -157,8 +157,7 @@ CREATE TABLE "photos" (
 	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,
 	"stored" boolean DEFAULT false NOT NULL,
-	"post_id" uuid,
-	"position" integer DEFAULT 0 NOT NULL,
+	"post_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -167,6 +166,7 @@ CREATE TABLE "posts" (
 	"crew_id" uuid NOT NULL,
 	"author_id" uuid NOT NULL,
 	"text" text NOT NULL,
+	"photo_keys" uuid[] DEFAULT '{}' NOT NULL,
 	"run_id" uuid,
 	"course_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -373,7 +373,6 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_flash_run_id_flash_runs_id_fk" FOREIGN KEY ("flash_run_id") REFERENCES "public"."flash_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "photos" ADD CONSTRAINT "photos_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -418,7 +417,6 @@ CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_flash_run_id_index" ON "notifications" USING btree ("flash_run_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "photos_post_id_index" ON "photos" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "posts_crew_id_created_at_id_index" ON "posts" USING btree ("crew_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "posts_run_id_index" ON "posts" USING btree ("run_id") WHERE "posts"."run_id" is not null;--> statement-breakpoint

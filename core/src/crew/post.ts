@@ -17,10 +17,7 @@ const id = z.guid().toLowerCase();
 export const postSchema = z
   .object({
     text: userText(0, MAX_POST_LENGTH).default(''),
-    photoKeys: z
-      .array(id)
-      .max(PHOTO_LIMITS.perPost)
-      .default([]),
+    photoKeys: z.array(id).max(PHOTO_LIMITS.perPost).default([]),
     runId: id.nullish(),
     courseId: id.nullish(),
   })

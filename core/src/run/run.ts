@@ -12,7 +12,10 @@ export type UncountedReason = (typeof UNCOUNTED_REASONS)[number];
 
 export const FASTEST_KM_PER_H = 25;
 
-export const isTooFast = ({ distanceM, durationS }: Pick<RunTotals, 'distanceM' | 'durationS'>): boolean =>
+export const isTooFast = ({
+  distanceM,
+  durationS,
+}: Pick<RunTotals, 'distanceM' | 'durationS'>): boolean =>
   distanceM * 3.6 > FASTEST_KM_PER_H * durationS;
 
 /** The body of `POST /runs`. */

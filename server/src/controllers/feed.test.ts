@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { addCourse } from '../lib/courses/testing/courses.ts';
 import {
   addCrew,
@@ -8,7 +8,12 @@ import {
   HOUR,
   ok,
 } from '../lib/crews/testing/crews.ts';
-import { advanceClock, refusal, useTestServer } from '../testing/index.ts';
+import {
+  advanceClock,
+  refusal,
+  setClock,
+  useTestServer,
+} from '../testing/index.ts';
 
 const server = useTestServer();
 
@@ -167,19 +172,22 @@ test('a course that its author makes private is shut to their crew, but for a fl
 });
 
 test('members, posts and comments of one millisecond keep their order', async () => {
-  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() });
-  onTestFinished(() => void vi.useRealTimers());
+  setClock(Date.now());
   const { path, people } = await crewOf(server, 6);
   const [ann] = people;
   const texts = [...'abcdef'];
   let post;
-  for (const text of texts) post = await ok(ann.post(`${path}/posts`, { text }));
-  for (const text of texts) await ok(ann.post(`/posts/${post.id}/comments`, { text }));
+  for (const text of texts)
+    post = await ok(ann.post(`${path}/posts`, { text }));
+  for (const text of texts)
+    await ok(ann.post(`/posts/${post.id}/comments`, { text }));
 
   const { members } = await ok(ann.get(`${path}/members`));
   const { posts } = await ok(ann.get(`${path}/posts`));
   const { comments } = await ok(ann.get(`/posts/${post.id}/comments`));
-  expect(members.map(({ userId }) => userId)).toEqual(people.map(({ id }) => id));
+  expect(members.map(({ userId }) => userId)).toEqual(
+    people.map(({ id }) => id),
+  );
   expect(posts.map(({ text }) => text)).toEqual(texts.toReversed());
   expect(comments.map(({ text }) => text)).toEqual(texts);
 });

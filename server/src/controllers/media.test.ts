@@ -103,7 +103,9 @@ test('a photo may be posted again, and goes with its last post', async () => {
   const photoKeys = [key, key];
   const post = crew => ok(ann.post(`${crew}/posts`, { photoKeys }));
   const statuses = () =>
-    Promise.all([bo, cy].map(async user => (await user.get(`/media/${key}`)).status));
+    Promise.all(
+      [bo, cy].map(async user => (await user.get(`/media/${key}`)).status),
+    );
 
   const first = await post(path);
   expect(first.photoKeys).toEqual(photoKeys);

@@ -71,7 +71,12 @@ export const joinCrew = (db: Db, crewId: string, userId: string) =>
     const status = joinMode === 'open' ? 'active' : 'pending';
     await tx
       .insert(crewMembers)
-      .values({ crewId, userId, status, joinedAt: await nextJoinedAt(tx, crewId) })
+      .values({
+        crewId,
+        userId,
+        status,
+        joinedAt: await nextJoinedAt(tx, crewId),
+      })
       .onConflictDoNothing();
     const member = await readMember(tx, crewId, userId);
     if (member.status === 'removed')

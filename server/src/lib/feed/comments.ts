@@ -59,7 +59,11 @@ export const addComment = (
       await lockCrew(tx, crewId, authorId);
       // The post or the membership may have gone during the wait.
       found(await readablePost(tx, input.postId, authorId).for('key share'));
-      const createdAt = await nextInstant(tx, comments.createdAt, eq(comments.postId, input.postId));
+      const createdAt = await nextInstant(
+        tx,
+        comments.createdAt,
+        eq(comments.postId, input.postId),
+      );
       await tx.insert(comments).values({ ...input, id, authorId, createdAt });
     },
     read: async (tx, id) =>

@@ -89,7 +89,11 @@ export const createPost = (
       await lockAsMember(tx, crewId, authorId);
       if (runId && !(await ownsRun(tx, authorId, runId))) throw notFound('run');
       if (courseId) await requireAttachable(tx, courseId, crewId, authorId);
-      const createdAt = await nextInstant(tx, posts.createdAt, eq(posts.crewId, crewId));
+      const createdAt = await nextInstant(
+        tx,
+        posts.createdAt,
+        eq(posts.crewId, crewId),
+      );
       await tx.insert(posts).values({ ...post, id, authorId, createdAt });
       await attachPhotos(tx, post.photoKeys, authorId);
     },

@@ -191,7 +191,10 @@ export async function matchLine(
 }
 
 /** Among dense paths any line matches something, so a junction counts only where the match is good all around it. */
-export function liesOnPathsAt({ costs, spacingM }: Match, atM: number): boolean {
+export function liesOnPathsAt(
+  { costs, spacingM }: Match,
+  atM: number,
+): boolean {
   const sample = Math.round(atM / spacingM);
   const first = Math.max(0, sample - FIT.samples);
   const last = Math.min(costs.length - 1, sample + FIT.samples);
