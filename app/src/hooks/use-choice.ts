@@ -1,6 +1,7 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useReducer, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from './use-theme';
 
 interface Choice {
@@ -21,6 +22,16 @@ export function useChoice() {
   const { showActionSheetWithOptions } = useActionSheet();
   const { t } = useTranslation();
   const { colors, column } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+
+  // Outside iOS the sheet answers before it has rendered as closed, and drops a question asked then.
+  const pending = useRef<() => void>(undefined);
+  const [answers, countAnswer] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const act = pending.current;
+    pending.current = undefined;
+    act?.();
+  }, [answers]);
 
   return useCallback(
     (
@@ -46,6 +57,8 @@ export function useChoice() {
             width: '100%',
             maxWidth: column,
             alignSelf: 'center',
+            // Android draws the sheet under its navigation bar.
+            paddingBottom: bottom,
           },
           textStyle: { color: colors.text },
           titleTextStyle: {
@@ -55,9 +68,9 @@ export function useChoice() {
           },
           messageTextStyle: { color: colors.muted },
         },
-        index => (choices[index ?? choices.length]?.onPress ?? onCancel)?.(),
+        index => { pending.current = choices[index ?? choices.length]?.onPress ?? onCancel; countAnswer(); },
       ),
-    [showActionSheetWithOptions, t, colors, column],
+    [showActionSheetWithOptions, t, colors, column, bottom],
   );
 }
 

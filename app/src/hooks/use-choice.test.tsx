@@ -1,0 +1,26 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Button } from 'react-native';
+import '~/lib/i18n';
+import { useChoice, useConfirm } from './use-choice';
+
+function Menu() {
+  const choose = useChoice();
+  const confirm = useConfirm();
+  const ask = () => void confirm({ title: 'Sure?', label: 'Yes' });
+  return <Button title="More" accessibilityLabel="More" onPress={() => choose([{ label: 'Discard', onPress: ask }])} />;
+}
+
+it('shows a question that a choice leads to, in the sheet of Android and the browser', async () => {
+  jest.useFakeTimers();
+  await render(
+    <ActionSheetProvider useCustomActionSheet>
+      <Menu />
+    </ActionSheetProvider>,
+  );
+  for (const label of ['More', 'Discard']) {
+    await fireEvent.press(screen.getByRole('button', { name: label }));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+  expect(screen.getByText('Sure?')).toBeOnTheScreen();
+});
