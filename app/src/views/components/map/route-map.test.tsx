@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { cameraMoves } from 'react-native-maps';
 import { Provider } from 'react-redux';
 import '~/lib/i18n';
@@ -167,6 +168,21 @@ describe('with a map key', () => {
       lines: [{ ...route }, { ...route, id: 'track', kind: 'track' }],
     });
     expect(drawn()).toBe(before);
+  });
+
+  test('a line that stops being dashed is made anew', async () => {
+    const update = await showLoaded({ lines: [{ ...route, kind: 'straight' }] });
+    const dashed = screen.getByTestId('google-line');
+    await update({ lines: [{ ...route, kind: 'muted' }] });
+    expect(screen.getByTestId('google-line') === dashed).toBe(false);
+  });
+
+  test('a tap on a marker leaves the map where it was', async () => {
+    await showLoaded();
+    const before = cameraMoves.at(-1);
+    if (Platform.OS === 'ios') cameraMoves.push('centred on the marker');
+    await tell('onMarkerPress');
+    expect(cameraMoves.at(-1)).toEqual(before);
   });
 
   test('following keeps the user’s zoom, and waits while they look elsewhere', async () => {

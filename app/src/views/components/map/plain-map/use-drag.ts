@@ -50,6 +50,8 @@ export function useDrag({ onTap, onStart, onEnd }: Callbacks) {
     onResponderTerminationRequest: () => false,
     onResponderGrant: event => {
       touch.current = { grip: gripOf(event), total: AT_REST, moved: false };
+      // Keeps a scroll view on Android from taking the drag.
+      return true;
     },
     onResponderStart: regrip,
     onResponderEnd: regrip,

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useOnline } from '~/hooks/use-online';
 import { arrowsAlong } from '~/lib/map/along-line';
@@ -67,6 +67,10 @@ export function GoogleMap(props: TileMapProps) {
       zoomControlEnabled={false}
       showsIndoors={false}
       moveOnMarkerPress={false}
+      // That setting is Android's. iOS centres a tapped marker, and reports no gesture.
+      onMarkerPress={() => {
+        if (Platform.OS === 'ios') map.current?.animateCamera(toCamera(look));
+      }}
       onMapReady={() => setReady(true)}
       onMapLoaded={() => setLoaded(true)}
       onPress={({ nativeEvent }) => {
@@ -85,7 +89,8 @@ export function GoogleMap(props: TileMapProps) {
     >
       {lines.map(({ id, kind, points }) => (
         <GoogleLine
-          key={id}
+          // Neither platform takes the dashes off a line that has had them.
+          key={`${id} ${kind}`}
           kind={kind}
           points={points}
           metresPerPoint={kind === 'straight' ? metresPerPixel(look) : 0}
