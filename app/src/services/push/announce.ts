@@ -31,7 +31,8 @@ async function showInSystem(notice: FlashRunNotice) {
       day: 'numeric',
       hour: '2-digit',
       minute: '2-digit',
-      hour12: false,
+      // With `hour12: false`, an iPhone writes half past midnight as 24:30 in Korean.
+      hourCycle: 'h23',
     },
   );
   // One id for each flash run, so that its cancellation replaces its Join button.
