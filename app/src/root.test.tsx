@@ -1,8 +1,11 @@
 import { signInAsync } from 'expo-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { forgetSessionToken, saveSessionToken } from './lib/session-token';
+import { Root } from './root';
+import { endSession } from './services/session';
 import { fakeServer, refusal } from './testing/fake-server';
 import { renderApp, USER } from './testing/render-app';
 
@@ -59,6 +62,53 @@ it('signs out on a 401', async () => {
   await renderApp();
   await screen.findByLabelText('Password');
   expect(await SecureStore.getItemAsync('session-token')).toBeNull();
+});
+
+it('signs out a user who came back from a backup without their token', async () => {
+  fakeServer({});
+  await renderApp();
+  await forgetSessionToken();
+  fakeServer({ 'GET /me': () => refusal(401, 'not_signed_in') });
+  await fireEvent.press(await screen.findByLabelText('Me'));
+  expect(await screen.findByLabelText('Password')).toBeTruthy();
+});
+
+it('never sends a token that an earlier install left in the keychain', async () => {
+  const calls = fakeServer({ 'GET /config': config() });
+  await endSession();
+  await saveSessionToken('of the last owner');
+  await render(<Root />);
+  await screen.findByLabelText('Password');
+  expect(calls.map(({ headers }) => headers.get('authorization'))).toEqual([
+    null,
+  ]);
+  expect(await SecureStore.getItemAsync('session-token')).toBeNull();
+});
+
+it('shows a screen that opens over a modal above it', async () => {
+  fakeServer({});
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockResolvedValueOnce('routecrew://new-crew');
+  const listen = jest.spyOn(Linking, 'addEventListener');
+  await renderApp();
+  await screen.findByLabelText('Crew name');
+  await act(async () => {
+    for (const [, hear] of listen.mock.calls)
+      hear({ url: 'routecrew://settings' });
+  });
+  await screen.findByText('Units');
+  const presentations = screen.container
+    .queryAll(
+      ({ props }) => 'stackPresentation' in props && 'screenId' in props,
+    )
+    .map(
+      ({ props }) =>
+        `${props.screenId.split('-')[0]} ${props.stackPresentation}`,
+    );
+  expect(presentations).toEqual(
+    expect.arrayContaining(['Home push', 'Settings modal']),
+  );
 });
 
 it('gives up on a silent server after 15 seconds, and offers a retry', async () => {

@@ -8,7 +8,13 @@ function Menu() {
   const choose = useChoice();
   const confirm = useConfirm();
   const ask = () => void confirm({ title: 'Sure?', label: 'Yes' });
-  return <Button title="More" accessibilityLabel="More" onPress={() => choose([{ label: 'Discard', onPress: ask }])} />;
+  return (
+    <Button
+      title="More"
+      accessibilityLabel="More"
+      onPress={() => choose([{ label: 'Discard', onPress: ask }])}
+    />
+  );
 }
 
 it('shows a question that a choice leads to, in the sheet of Android and the browser', async () => {

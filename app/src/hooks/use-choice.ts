@@ -68,7 +68,11 @@ export function useChoice() {
           },
           messageTextStyle: { color: colors.muted },
         },
-        index => { pending.current = choices[index ?? choices.length]?.onPress ?? onCancel; countAnswer(); },
+        index => {
+          pending.current =
+            choices[index ?? choices.length]?.onPress ?? onCancel;
+          countAnswer();
+        },
       ),
     [showActionSheetWithOptions, t, colors, column, bottom],
   );

@@ -18,6 +18,8 @@ export type { Course };
 
 /** A course from the server, or from the device until the server answers. */
 export function useCourse(id: string, key?: string) {
+  // Its screen outlasts a session, and an emptied cache redraws nothing by itself.
+  useUser();
   const {
     data: fetched,
     error,

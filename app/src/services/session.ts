@@ -10,6 +10,7 @@ import {
 import { store } from '~/store';
 import { accountDeleted, signedOut } from '~/store/account-events';
 import { session } from '~/store/session';
+import { storageHealth } from '~/store/storage-health';
 
 export async function beginSession({
   token,
@@ -46,4 +47,13 @@ export async function deleteAccount(userId: string): Promise<void> {
   await endSession();
 }
 
-whenSessionEnds(() => void endSession());
+/** An iPhone's keychain outlives the app, so a new install can find the token of whoever used the last. */
+export function forgetLeftOverToken(): void {
+  const isUnread = storageHealth.selectors.hasUnsaved(store.getState());
+  if (!session.read().user && !isUnread) forgetSessionToken().catch(() => {});
+}
+
+// A backup can bring the user back without the token. With neither, a 401 is only a refused sign-in.
+whenSessionEnds(hadToken => {
+  if (hadToken || session.read().user) void endSession();
+});

@@ -71,7 +71,8 @@ export function Router() {
             component={scene}
             options={({ navigation }) => ({
               title: title(t),
-              presentation: modal ? 'modal' : 'card',
+              // Told to be a card, a screen opened over a modal would be hidden beneath it on iOS.
+              presentation: modal ? 'modal' : undefined,
               headerShown: !fullScreen,
               gestureEnabled: !fullScreen,
               headerLeft: () => (

@@ -8,9 +8,10 @@ const refusalSchema = z.object({
   error: z.looseObject({ code: z.string(), message: z.string() }),
 });
 
-let sessionEnded = () => {};
+let sessionEnded = (_hadToken: boolean) => {};
 
-export function whenSessionEnds(listener: () => void): void {
+/** Hears each 401 to the device's own token, or to its lack of one. */
+export function whenSessionEnds(listener: (hadToken: boolean) => void): void {
   sessionEnded = listener;
 }
 
@@ -20,7 +21,7 @@ export async function send(
   timeoutMs = TIMEOUT_MS,
 ): Promise<Response> {
   const token = request.headers.has('authorization')
-    ? null
+    ? undefined
     : await readSessionToken();
   if (token) request.headers.set('authorization', `Bearer ${token}`);
 
@@ -33,8 +34,12 @@ export async function send(
 
   const error = toApiError(response.status, body);
   // A late answer to an earlier session must not end the present one.
-  if (token && error.status === 401 && token === (await readSessionToken()))
-    sessionEnded();
+  if (
+    token !== undefined &&
+    error.status === 401 &&
+    token === (await readSessionToken())
+  )
+    sessionEnded(token !== null);
   throw error;
 }
 

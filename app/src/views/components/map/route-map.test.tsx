@@ -171,7 +171,9 @@ describe('with a map key', () => {
   });
 
   test('a line that stops being dashed is made anew', async () => {
-    const update = await showLoaded({ lines: [{ ...route, kind: 'straight' }] });
+    const update = await showLoaded({
+      lines: [{ ...route, kind: 'straight' }],
+    });
     const dashed = screen.getByTestId('google-line');
     await update({ lines: [{ ...route, kind: 'muted' }] });
     expect(screen.getByTestId('google-line') === dashed).toBe(false);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -55,7 +56,9 @@ export function Sheet({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        testID="scrim"
+        // An iPhone's number pad has no other way out, and closing would lose what was typed.
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         style={[
           StyleSheet.absoluteFill,
           { top: '-100%', backgroundColor: colors.scrim },

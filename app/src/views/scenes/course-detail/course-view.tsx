@@ -60,7 +60,11 @@ export function CourseView({ course, secretKey, isOfflineCopy }: Props) {
         />
       }
     >
-      <ScrollView style={mapOnly && { display: 'none' }}>
+      <ScrollView
+        // Taps in the report's sheet pass through here too.
+        keyboardShouldPersistTaps="handled"
+        style={mapOnly && { display: 'none' }}
+      >
         {isOfflineCopy && (
           <Banner
             tone="neutral"

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform, Share } from 'react-native';
-import { fakeServer } from '~/testing/fake-server';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard, Linking, Platform, Share } from 'react-native';
+import { endSession } from '~/services/session';
+import { fakeServer, refusal } from '~/testing/fake-server';
 import { renderApp, USER } from '~/testing/render-app';
 
 const polyline = [
@@ -63,4 +64,39 @@ test('with no map key a course is found, opened and sent to the system’s share
       ? { url: course.shareUrl }
       : { title: 'River path', message: `River path ${course.shareUrl}` },
   );
+});
+
+async function openByLink() {
+  jest.useFakeTimers();
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockResolvedValueOnce(`routecrew://courses/${course.id}`);
+  fakeServer({ [`GET /courses/${course.id}`]: course });
+  await renderApp();
+  await screen.findByText('River path');
+}
+
+test('a course that only the account could see goes when its session ends', async () => {
+  await openByLink();
+  fakeServer({
+    [`GET /courses/${course.id}`]: () => refusal(404, 'not_found'),
+  });
+  await act(() => endSession());
+  expect(
+    await screen.findByText('This course is not available'),
+  ).toBeOnTheScreen();
+});
+
+test('a tap beside a sheet closes the keyboard before the sheet', async () => {
+  await openByLink();
+  await fireEvent.press(screen.getByLabelText('Report'));
+  const tapBeside = () =>
+    fireEvent.press(
+      screen.getByTestId('scrim', { includeHiddenElements: true }),
+    );
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  await tapBeside();
+  expect(screen.getByLabelText('Send report')).toBeOnTheScreen();
+  await tapBeside();
+  expect(screen.queryByLabelText('Send report')).toBeNull();
 });
