@@ -1,6 +1,5 @@
+import { button } from './testing/controls.ts';
 import { CITY, expect, offlineReady, test } from './testing/fixtures.ts';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function signIn(page, { email, password }) {
   await page.getByLabel('Email').fill(email);

@@ -1,3 +1,4 @@
+import { button } from './testing/controls.ts';
 import {
   addCourse,
   drawnMap,
@@ -7,7 +8,6 @@ import {
 } from './testing/courses.ts';
 import { expect, spoken, test } from './testing/fixtures.ts';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const row = (page, title) =>
   page.getByRole('button', { name: new RegExp(`^${title},`) });
 

@@ -1,12 +1,11 @@
 import { offsetBy } from '@route-crew/core/geo/distance';
 import { runBody, straight } from '@route-crew/core/run/testing/runs';
 import sharp from 'sharp';
+import { button } from './testing/controls.ts';
 import { CITY, expect, test } from './testing/fixtures.ts';
 
 const HOUR = 3_600_000;
 
-const button = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
 const text = (page, words) =>
   page.getByText(words, { exact: true }).filter({ visible: true });
 const noticeIn = page => page.getByRole('alert', { name: 'Notification' });

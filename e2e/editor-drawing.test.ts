@@ -1,6 +1,6 @@
 import { distanceM } from '@route-crew/core/geo/distance';
+import { button } from './testing/controls.ts';
 import {
-  button,
   dragBy,
   editorAt,
   figures,

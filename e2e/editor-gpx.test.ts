@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { button } from './testing/controls.ts';
 import {
-  button,
   dragBy,
   editorAt,
   figures,

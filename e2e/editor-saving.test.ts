@@ -2,8 +2,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { distanceM } from '@route-crew/core/geo/distance';
+import { button } from './testing/controls.ts';
 import {
-  button,
   dragBy,
   editorAt,
   figures,

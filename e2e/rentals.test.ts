@@ -1,13 +1,7 @@
+import { button, shown } from './testing/controls.ts';
 import { addCourse, place } from './testing/courses.ts';
 import { CITY, expect, offlineReady, test } from './testing/fixtures.ts';
-import {
-  button,
-  codeOnCard,
-  COUNTER,
-  evening,
-  MINUTE,
-  shown,
-} from './testing/stations.ts';
+import { codeOnCard, COUNTER, evening, MINUTE } from './testing/stations.ts';
 
 async function openCounter(open, clerk) {
   const page = await open(clerk, 'staff', COUNTER);

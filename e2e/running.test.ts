@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { press } from './testing/controls.ts';
 import { expect, offlineReady, spoken, test } from './testing/fixtures.ts';
 import {
   createCourse,
   endAndSave,
   lineOf,
   openForRun,
-  press,
   startRunning,
   ZIGZAG,
 } from './testing/running.ts';

@@ -1,10 +1,10 @@
 import { distanceM } from '@route-crew/core/geo/distance';
 import { toLatLng } from '@route-crew/core/geo/point';
 import { readFile } from 'node:fs/promises';
+import { button } from './testing/controls.ts';
 import { addCourse, place } from './testing/courses.ts';
 import { CITY, expect, test } from './testing/fixtures.ts';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const linkField = page => page.getByRole('textbox', { name: 'Link' });
 const fromHomeM = point => distanceM(point, toLatLng(CITY));
 

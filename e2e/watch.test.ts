@@ -1,3 +1,4 @@
+import { press } from './testing/controls.ts';
 import { addCourse, place } from './testing/courses.ts';
 import {
   CITY,
@@ -6,7 +7,7 @@ import {
   spoken,
   test,
 } from './testing/fixtures.ts';
-import { codeOn, DIAL, openPairedWatch, press } from './testing/watch.ts';
+import { codeOn, DIAL, openPairedWatch } from './testing/watch.ts';
 
 const METRIC = /^(Distance|Pace|Time|Heart rate):/;
 

@@ -1,3 +1,4 @@
+import { button } from './controls.ts';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
@@ -17,9 +18,6 @@ export const FIVE_TAPS = [
   [100, -40],
   [110, 120],
 ];
-
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 const canvasOf = page =>
   page.getByLabel('Map to draw the course on').and(page.locator('canvas'));

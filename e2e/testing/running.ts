@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { offsetBy } from '@route-crew/core/geo/distance';
 import { toLatLng } from '@route-crew/core/geo/point';
 import { simulateRun } from '@route-crew/core/run/simulated-runner';
+import { press } from './controls.ts';
 import { CITY } from './server.ts';
 
 /** Off the bundled paths, so that a course's turns are its corners and no others. */
@@ -71,9 +72,6 @@ export async function openForRun(
   await page.evaluate(replaceReceiver);
   return page;
 }
-
-export const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 const storedRuns = () =>
   new Promise(resolve => {

@@ -55,14 +55,5 @@ export async function evening(server) {
   return { station, clerk, addStation, booked };
 }
 
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
-
-/** Text on the screen in front, not on those that it covers. */
-export const shown = (page, text) =>
-  page
-    .getByText(text, { exact: typeof text === 'string' })
-    .filter({ visible: true });
-
 export const codeOnCard = page =>
   page.getByRole('group', { name: /^Rental code/ });

@@ -3,9 +3,6 @@ import { expect } from './fixtures.ts';
 /** The smallest Wear OS screen. */
 export const DIAL = { width: 192, height: 192 };
 
-export const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 export const codeOn = watch => watch.getByText(/^\d{4} \d{4}$/).innerText();
 
 /** The watch's page in a browser of its own, paired with the account. */
