@@ -75,6 +75,8 @@ export function Router() {
               presentation: modal ? 'modal' : undefined,
               headerShown: !fullScreen,
               gestureEnabled: !fullScreen,
+              // From iOS 26 a swipe anywhere goes back, and would take over profiles, sliders and the plain map.
+              fullScreenGestureEnabled: false,
               headerLeft: () => (
                 <IconButton
                   icon={modal ? 'close' : 'chevron-back'}

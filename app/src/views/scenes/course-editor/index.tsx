@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useOpenDraft } from '~/hooks/use-course-draft';
-import { useNavigation, useParams } from '~/hooks/use-navigation';
+import { useParams } from '~/hooks/use-navigation';
 import { closeDraft } from '~/services/course-draft/editing';
 import { QueryView } from '~/views/components/query-view';
 import { Editor } from './editor';
@@ -9,12 +9,6 @@ export function CourseEditorScene() {
   const opening = useOpenDraft(useParams<'CourseEditor'>()?.id);
   const { key } = opening;
   useEffect(() => () => closeDraft(key), [key]);
-  // From iOS 26 a swipe anywhere goes back, and would take over the sliders.
-  const navigation = useNavigation();
-  useEffect(
-    () => navigation.setOptions({ fullScreenGestureEnabled: false }),
-    [navigation],
-  );
   return (
     <QueryView query={opening}>
       {draft => <Editor key={key} draftKey={key} draft={draft} />}
