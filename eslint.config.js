@@ -59,6 +59,17 @@ export default defineConfig(
     files: ['app/**/*.test.{ts,tsx}', 'app/**/testing/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['{app,core}/src/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        { object: 'Array', property: 'fromAsync', message: 'Hermes lacks it.' },
+      ],
+    },
+  },
   layer(
     ['core/src/**'],
     [

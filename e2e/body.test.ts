@@ -1,7 +1,7 @@
 import { runBody, straight } from '@route-crew/core/run/testing/runs';
 import { expect, test } from './testing/fixtures.ts';
 
-test('check 10: the fitness card asks for 12 minutes, then estimates and shows its basis', async ({
+test('acceptance check 10: the fitness card asks for 12 minutes, then estimates and shows its basis', async ({
   server,
   open,
 }) => {

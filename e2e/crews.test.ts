@@ -44,7 +44,7 @@ const photo = async background => ({
     .toBuffer(),
 });
 
-test('check 8: B is notified and joins in one tap, and a third member sees Full', async ({
+test('acceptance check 8: B is notified and joins in one tap, and a third member sees Full', async ({
   server,
   open,
 }) => {
@@ -103,7 +103,7 @@ test('a notification is caught up on opening, never repeats, and comes after a s
   await expect(noticeIn(page)).toBeHidden();
 });
 
-test('check 9: a done flash run and 5 km rank 35 points', async ({
+test('acceptance check 9: a done flash run and 5 km rank 35 points', async ({
   server,
   open,
 }) => {

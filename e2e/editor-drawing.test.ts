@@ -18,7 +18,7 @@ const straightSwitch = page =>
   page.getByRole('switch', { name: 'Draw straight lines' });
 const apartM = (a, b) => distanceM([a.lat, a.lng], [b.lat, b.lng]);
 
-test('acceptance 2: five taps make a public course with its pins, and earn 50 XP', async ({
+test('acceptance check 2: five taps make a public course with its pins, and earn 50 XP', async ({
   server,
   open,
 }) => {

@@ -20,7 +20,7 @@ const SAMPLES = join(import.meta.dirname, '../../shared/gpx');
 const fileOf = text => ({ name: 'route.gpx', buffer: Buffer.from(text) });
 const pickAnother = page => () => button(page, 'Pick another file').click();
 
-test('acceptance 3: 300 points give the right distance, and a 6 MB file is refused', async ({
+test('acceptance check 3: 300 points give the right distance, and a 6 MB file is refused', async ({
   server,
   open,
 }) => {

@@ -9,7 +9,7 @@ async function openCounter(open, clerk) {
   return page;
 }
 
-test('acceptance 11: size 270 is requested, picked up and returned under one code', async ({
+test('acceptance check 11: size 270 is requested, picked up and returned under one code', async ({
   server,
   open,
 }) => {
@@ -62,7 +62,7 @@ test('acceptance 11: size 270 is requested, picked up and returned under one cod
   await expect(shown(phone, /^270 mm\s+US W 10/)).toBeVisible();
 });
 
-test('acceptance 12: a request expires 30 minutes after its slot, through downtime', async ({
+test('acceptance check 12: a request expires 30 minutes after its slot, through downtime', async ({
   server,
   open,
 }) => {

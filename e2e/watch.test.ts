@@ -11,7 +11,7 @@ import { codeOn, DIAL, openPairedWatch } from './testing/watch.ts';
 
 const METRIC = /^(Distance|Pace|Time|Heart rate):/;
 
-test('four taps on a watch run go from distance to pace, time, heart rate and distance', async ({
+test('acceptance check 6: four taps on a watch run go from distance to pace, time, heart rate and distance', async ({
   server,
   open,
 }) => {
