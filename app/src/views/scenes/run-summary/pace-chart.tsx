@@ -3,9 +3,9 @@ import { formatDuration, paceSPerUnit } from '@route-crew/core/text/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
 import { useFormat } from '~/hooks/use-format';
 import { useTheme } from '~/hooks/use-theme';
+import { LineChart } from '~/views/components/line-chart';
 import { Text } from '~/views/components/text';
 
 const HEIGHT = 120;
