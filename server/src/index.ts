@@ -1,7 +1,8 @@
 import { parseArgs } from 'node:util';
 import { hasWebApp } from './express/web-app.ts';
+import { shortenImports } from './lib/quick-imports.ts';
 import { readSettings, StartupError } from './lib/settings.ts';
-import { startServer, type RunningServer } from './server.ts';
+import type { RunningServer } from './server.ts';
 
 function readFlags() {
   try {
@@ -44,7 +45,10 @@ const stopAsked = new Promise(resolve =>
 );
 
 try {
-  const server = await startServer(readSettings(process.env, readFlags()));
+  const settings = readSettings(process.env, readFlags());
+  shortenImports();
+  const { startServer } = await import('./server.ts');
+  const server = await startServer(settings);
   announce(server);
   await stopAsked;
   await server.stop();
