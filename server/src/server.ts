@@ -1,3 +1,5 @@
+// First, so that every schema after it is compiled on its first use.
+import 'zod/compile';
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { createServer, type RequestListener, type Server } from 'node:http';

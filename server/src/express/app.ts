@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, {
   type ErrorRequestHandler,
@@ -36,6 +37,12 @@ const isCompressible = (request: Request, response: Response) =>
   response.get('Content-Type') === 'application/vnd.mapbox-vector-tile' ||
   compression.filter(request, response);
 
+/** Lists of coordinates shrink about as much this way, in half the time. */
+const QUICK = {
+  level: 1,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 16 } },
+};
+
 const onError: ErrorRequestHandler = (error, _request, response, _next) =>
   sendError(response, error);
 
@@ -49,7 +56,7 @@ export function createApp(services: Services, routes: Routes): Express {
   if (logger.isLevelEnabled('debug')) app.use(requestLog(logger));
   app.use(
     securityHeaders(settings),
-    compression({ filter: isCompressible }),
+    compression({ filter: isCompressible, ...QUICK }),
     webApp(settings.webDir),
   );
   app.use((_request, response, next) => {
