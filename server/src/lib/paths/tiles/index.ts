@@ -21,7 +21,7 @@ export const MAX_ZOOM = 15;
 const MAX_CHAINS = 40_000;
 const MAX_AREAS = 2000;
 const CACHED_TILES = 200;
-const CACHED_MAX_ZOOM = 13;
+const WIDE_MAX_ZOOM = 13;
 const NAMES_MIN_ZOOM = 13;
 /** An area narrower than this share of the tile is a speck. */
 const SPECK = 1 / 256;
@@ -162,14 +162,14 @@ async function drawTile(network: Network, frame: Frame) {
   ]);
 }
 
-/** Draws tiles on demand. The wide ones cost most and are asked for most, so they are kept. */
+/** Draws tiles on demand, and keeps the latest. Wide ones cost most, so near ones never push them out. */
 export function tileSource(network: Network): Paths['tile'] {
-  const wideTiles = new RecentlyUsed<ReturnType<Paths['tile']>>(CACHED_TILES);
+  const keep = () => new RecentlyUsed<ReturnType<Paths['tile']>>(CACHED_TILES);
+  const [wideTiles, nearTiles] = [keep(), keep()];
   return async (zoom, x, y) => {
     if (zoom < MIN_ZOOM || zoom > MAX_ZOOM) return null;
-    const draw = () => drawTile(network, new Frame(zoom, x, y));
-    return zoom > CACHED_MAX_ZOOM
-      ? draw()
-      : wideTiles.get(`${zoom}/${x}/${y}`, draw);
+    return (zoom > WIDE_MAX_ZOOM ? nearTiles : wideTiles).get(`${zoom}/${x}/${y}`, () =>
+      drawTile(network, new Frame(zoom, x, y)),
+    );
   };
 }
