@@ -40,7 +40,12 @@ const isCompressible = (request: Request, response: Response) =>
 /** Lists of coordinates shrink about as much this way, in half the time. */
 const QUICK = {
   level: 1,
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 16 } },
+  brotli: {
+    params: {
+      [constants.BROTLI_PARAM_QUALITY]: 2,
+      [constants.BROTLI_PARAM_LGWIN]: 16,
+    },
+  },
 };
 
 const onError: ErrorRequestHandler = (error, _request, response, _next) =>

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt, isNull, lte, ne } from 'drizzle-orm';
+import { and, eq, isNull, lte, ne, sql } from 'drizzle-orm';
+import { prepared } from '../db/prepared.ts';
 import { onlyRow } from '../db/rows.ts';
 import { sessions, type Session } from '../db/schema/sessions.ts';
 import { users, type User } from '../db/schema/users.ts';
@@ -31,23 +32,26 @@ export async function startSession(
   return token;
 }
 
+const callerByToken = prepared('caller', db =>
+  db
+    .select({ user: users, session: sessions })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
+
 /** Whose token this is. Using a session keeps it alive, at one write a day. */
 export async function findCaller(
   db: Db,
   token: string,
 ): Promise<Caller | undefined> {
   const now = new Date();
-  const [caller] = await db
-    .select({ user: users, session: sessions })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, hashToken(token)),
-        gt(sessions.lastUsedAt, subDays(now, MAX_IDLE_DAYS)),
-      ),
-    );
-  if (caller && caller.session.lastUsedAt < subDays(now, 1))
+  const [caller] = await callerByToken(db).execute({
+    tokenHash: hashToken(token),
+  });
+  if (!caller || caller.session.lastUsedAt <= subDays(now, MAX_IDLE_DAYS))
+    return undefined;
+  if (caller.session.lastUsedAt < subDays(now, 1))
     await db
       .update(sessions)
       .set({ lastUsedAt: now })
@@ -81,15 +85,24 @@ export async function dropIdleSessions(db: Db): Promise<void> {
     .where(lte(sessions.lastUsedAt, subDays(new Date(), MAX_IDLE_DAYS)));
 }
 
+const usableSession = prepared('usable_session', db =>
+  db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.id, sql.placeholder('sessionId')),
+        isNull(users.suspendedAt),
+      ),
+    ),
+);
+
 /** For a long-lived stream: whether its session still exists and its account is not suspended. */
 export async function isSessionUsable(
   db: Db,
   sessionId: string,
 ): Promise<boolean> {
-  const found = await db
-    .select({ id: sessions.id })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.id, sessionId), isNull(users.suspendedAt)));
+  const found = await usableSession(db).execute({ sessionId });
   return found.length > 0;
 }

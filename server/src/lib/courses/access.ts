@@ -1,5 +1,14 @@
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  isNull,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { sharedWithCrewOf } from '../crews/course-access.ts';
+import { prepared } from '../db/prepared.ts';
 import { courseSaves } from '../db/schema/course-saves.ts';
 import { courses, type CourseRow } from '../db/schema/courses.ts';
 import type { Db, Tx } from '../db/types.ts';
@@ -12,7 +21,10 @@ export interface Viewer {
   key?: string | undefined;
 }
 
-const savedFromLink = (userId: string) => sql`exists (
+/** A value, or its place in a prepared query. */
+export type Value = string | Placeholder;
+
+const savedFromLink = (userId: Value) => sql`exists (
   select from ${courseSaves} where ${and(
     eq(courseSaves.courseId, courses.id),
     eq(courseSaves.userId, userId),
@@ -20,7 +32,10 @@ const savedFromLink = (userId: string) => sql`exists (
   )})`;
 
 /** The one rule of who may read a course, as a condition on `courses`. */
-export function readableBy({ userId, key }: Viewer): SQL {
+export function readableBy({
+  userId,
+  key,
+}: { [Field in keyof Viewer]: Value | undefined }): SQL {
   const shared = or(
     eq(courses.visibility, 'public'),
     key ? eq(courses.secretKey, key) : undefined,
@@ -33,16 +48,32 @@ export function readableBy({ userId, key }: Viewer): SQL {
   )})`;
 }
 
+/** For prepared queries, which take `asked`. An absent user or key is null, which equals nothing. */
+export const ASKER = {
+  userId: sql.placeholder('userId'),
+  key: sql.placeholder('key'),
+};
+export const askedCourse = and(
+  eq(courses.id, sql.placeholder('id')),
+  readableBy(ASKER),
+);
+export const asked = (id: string, { userId, key }: Viewer) => ({
+  id,
+  userId: userId || null,
+  key: key || null,
+});
+
+const readable = prepared('readable_course', db =>
+  db.select().from(courses).where(askedCourse),
+);
+
 /** The course without its line, or nothing if it is absent or not the viewer's to see. */
 export async function readableCourse(
   db: Db,
   id: string,
   viewer: Viewer,
 ): Promise<CourseRow | undefined> {
-  const [course] = await db
-    .select()
-    .from(courses)
-    .where(and(eq(courses.id, id), readableBy(viewer)));
+  const [course] = await readable(db).execute(asked(id, viewer));
   return course;
 }
 

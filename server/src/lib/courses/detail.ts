@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { prepared } from '../db/prepared.ts';
 import { courseLines } from '../db/schema/course-lines.ts';
 import { courseRatings } from '../db/schema/course-ratings.ts';
 import { courseSaves } from '../db/schema/course-saves.ts';
@@ -8,7 +9,13 @@ import type { Db } from '../db/types.ts';
 import { notFound } from '../errors.ts';
 import type { Services } from '../services.ts';
 import { spotsOfCourse } from '../spots/find.ts';
-import { readableBy, type Viewer } from './access.ts';
+import {
+  asked,
+  askedCourse,
+  ASKER,
+  readableBy,
+  type Viewer,
+} from './access.ts';
 import { shareUrl } from './links.ts';
 import { hasRun } from './ratings.ts';
 import { byAuthor, summaryColumns } from './summaries.ts';
@@ -32,29 +39,19 @@ export async function readCourseWithLine(db: Db, id: string, viewer: Viewer) {
   return found;
 }
 
-function viewerColumns(userId: string | undefined) {
-  const theirs = (table: typeof courseSaves | typeof courseRatings) =>
-    sql`from ${table} where ${and(eq(table.courseId, courses.id), userId ? eq(table.userId, userId) : sql`false`)}`;
-  return {
-    saved: sql<boolean>`exists (select ${theirs(courseSaves)})`,
-    myRating: sql<
-      number | null
-    >`(select ${courseRatings.stars} ${theirs(courseRatings)})`,
-    hasRun: userId ? hasRun(userId) : sql<boolean>`false`,
-  };
-}
+const theirs = (table: typeof courseSaves | typeof courseRatings) =>
+  sql`from ${table} where ${and(eq(table.courseId, courses.id), eq(table.userId, ASKER.userId))}`;
 
-/** A course as its detail screen shows it to one viewer, or a 404. */
-export async function readDetail(
-  { db, settings }: Pick<Services, 'db' | 'settings'>,
-  id: string,
-  viewer: Viewer,
-) {
-  const [found] = await db
+const detail = prepared('course_detail', db =>
+  db
     .select({
       ...summaryColumns,
       ...lineColumns,
-      ...viewerColumns(viewer.userId),
+      saved: sql<boolean>`exists (select ${theirs(courseSaves)})`,
+      myRating: sql<
+        number | null
+      >`(select ${courseRatings.stars} ${theirs(courseRatings)})`,
+      hasRun: hasRun(ASKER.userId),
       description: courses.description,
       updatedAt: courses.updatedAt,
       secretKey: courses.secretKey,
@@ -62,7 +59,16 @@ export async function readDetail(
     .from(courses)
     .innerJoin(users, byAuthor)
     .innerJoin(courseLines, itsLine)
-    .where(and(eq(courses.id, id), readableBy(viewer)));
+    .where(askedCourse),
+);
+
+/** A course as its detail screen shows it to one viewer, or a 404. */
+export async function readDetail(
+  { db, settings }: Pick<Services, 'db' | 'settings'>,
+  id: string,
+  viewer: Viewer,
+) {
+  const [found] = await detail(db).execute(asked(id, viewer));
   if (!found) throw notFound('course');
 
   const { secretKey, hasRun: ran, taps, ...course } = found;

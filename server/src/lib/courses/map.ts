@@ -1,5 +1,6 @@
 import type { Bounds } from '@route-crew/core/geo/bounds';
-import { and, count, inArray, sql } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
+import { prepared } from '../db/prepared.ts';
 import { courses } from '../db/schema/courses.ts';
 import type { Db } from '../db/types.ts';
 import { boxText, overlap, plainBoxes, widthDeg } from './boxes.ts';
@@ -35,6 +36,14 @@ const EXACT_COUNT_COURSES = 2000;
 /** A lone match is looked up in a cell that holds no more than this. */
 const SMALL_CELL_COURSES = 20;
 
+const listedByIds = prepared('listed_courses', db =>
+  selectSummaries(db)
+    .where(
+      sql`${courses.id} = any(${sql.placeholder('ids')}) and ${courses.listed}`,
+    )
+    .orderBy(courses.id),
+);
+
 /** The listed courses that start in a box, each on its own or in one cluster. */
 export async function coursesOnMap(db: Db, view: MapView) {
   const { bbox } = view;
@@ -51,12 +60,7 @@ export async function coursesOnMap(db: Db, view: MapView) {
     group.ids !== null && (group.count === 1 || total <= most);
   const ids = groups.filter(isListed).flatMap(group => group.ids ?? []);
   return {
-    courses:
-      ids.length === 0
-        ? []
-        : await selectSummaries(db)
-            .where(and(inArray(courses.id, ids), sql`${courses.listed}`))
-            .orderBy(courses.id),
+    courses: ids.length === 0 ? [] : await listedByIds(db).execute({ ids }),
     clusters: groups.filter(group => !isListed(group)),
   };
 }
@@ -83,13 +87,9 @@ async function groupsIn(
   if (opened.size === 0) return mergeSquares(stored);
 
   const { pieces, on } = joinCells(opened, storedLevel, view.bbox);
-  const counted = await db.transaction(async tx => {
-    // The planner overrates this join by far, and would spend longer compiling it than running it.
-    await tx.execute(sql`set local jit = off`);
-    return groupCourses(tx, level, most)
-      .innerJoin(pieces, on)
-      .where(passing({ ...view, bbox: undefined }));
-  });
+  const counted = await groupCourses(db, level, most)
+    .innerJoin(pieces, on)
+    .where(passing({ ...view, bbox: undefined }));
   return mergeSquares([...stored, ...counted]);
 }
 

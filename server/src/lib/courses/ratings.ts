@@ -5,11 +5,11 @@ import { courses } from '../db/schema/courses.ts';
 import { runs } from '../db/schema/runs.ts';
 import type { Db } from '../db/types.ts';
 import { forbidden } from '../errors.ts';
-import { requireCourse, type Viewer } from './access.ts';
+import { requireCourse, type Value, type Viewer } from './access.ts';
 import { selectSummaries } from './summaries.ts';
 
 /** A condition on `courses`. */
-export const hasRun = (userId: string) =>
+export const hasRun = (userId: Value) =>
   sql<boolean>`exists (select from ${runs} where ${and(eq(runs.courseId, courses.id), eq(runs.userId, userId))})`;
 
 /** Gives or changes the runner's one rating, and answers with the new average. */

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { courses } from '../db/schema/courses.ts';
 import { flashRuns } from '../db/schema/flash-runs.ts';
 import { posts } from '../db/schema/posts.ts';
@@ -27,5 +27,5 @@ export const sharedWithCrew = (crewId: string): SQL =>
   sql`${crewId} in ${crewsGivenCourse}`;
 
 /** A condition on `courses`: its author has shared it with a crew in which this user is active. */
-export const sharedWithCrewOf = (userId: string): SQL =>
+export const sharedWithCrewOf = (userId: string | SQLWrapper): SQL =>
   sql`exists (select from ${crewsGivenCourse} given where ${activeIn(sql`given.crew_id`, userId)})`;

@@ -58,6 +58,8 @@ export async function openPostgres(
     max: poolSize,
     // A burst waits its turn for as long as a proxy would. A database that is away still fails sooner.
     connectionTimeoutMillis: 60_000,
+    // The planner overrates the map's queries, and would spend longer compiling them than running them.
+    onConnect: client => client.query('set jit = off'),
     Client: class extends pg.Client {
       constructor() {
         super(config);

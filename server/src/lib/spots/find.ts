@@ -8,6 +8,7 @@ import { measureLine, sliceLine } from '@route-crew/core/geo/line';
 import type { LatLng } from '@route-crew/core/geo/point';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { fromMiddle, within } from '../courses/boxes.ts';
+import { prepared } from '../db/prepared.ts';
 import { courses } from '../db/schema/courses.ts';
 import { spots, type Spot } from '../db/schema/spots.ts';
 import type { Db } from '../db/types.ts';
@@ -57,12 +58,16 @@ export async function listOwnSpots(db: Db, userId: string, query: PageQuery) {
   return { spots: items, nextCursor };
 }
 
-export const ownSpotsOf = (db: Db, courseId: string) =>
+const ownSpots = prepared('own_spots', db =>
   db
     .select()
     .from(spots)
-    .where(eq(spots.courseId, courseId))
-    .orderBy(spots.createdAt, spots.id);
+    .where(eq(spots.courseId, sql.placeholder('courseId')))
+    .orderBy(spots.createdAt, spots.id),
+);
+
+export const ownSpotsOf = (db: Db, courseId: string) =>
+  ownSpots(db).execute({ courseId });
 
 /** A course's own spots, and all that it passes: its own and anyone's public ones. */
 export async function spotsOfCourse(

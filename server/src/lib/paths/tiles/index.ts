@@ -168,8 +168,9 @@ export function tileSource(network: Network): Paths['tile'] {
   const [wideTiles, nearTiles] = [keep(), keep()];
   return async (zoom, x, y) => {
     if (zoom < MIN_ZOOM || zoom > MAX_ZOOM) return null;
-    return (zoom > WIDE_MAX_ZOOM ? nearTiles : wideTiles).get(`${zoom}/${x}/${y}`, () =>
-      drawTile(network, new Frame(zoom, x, y)),
+    return (zoom > WIDE_MAX_ZOOM ? nearTiles : wideTiles).get(
+      `${zoom}/${x}/${y}`,
+      () => drawTile(network, new Frame(zoom, x, y)),
     );
   };
 }
