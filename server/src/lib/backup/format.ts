@@ -9,6 +9,9 @@ import { StartupError } from '../settings.ts';
 
 export const FORMAT = 'running-route-crew backup 1';
 
+/** Each chunk is a trip to another thread, and the default is 16 KB. */
+const CHUNK_BYTES = 1024 * 1024;
+
 const recordSchema = z.discriminatedUnion('is', [
   z.object({
     is: z.literal('header'),
@@ -51,7 +54,7 @@ export async function writeRecords(
       async function* () {
         for await (const record of records) yield `${JSON.stringify(record)}\n`;
       },
-      createGzip({ level: 1 }),
+      createGzip({ level: 1, chunkSize: CHUNK_BYTES }),
       createWriteStream(part, { flags: 'wx', mode: 0o600, flush: true }),
     );
     await rename(part, file);
@@ -74,9 +77,9 @@ async function* linesOf(chunks: AsyncIterable<string>) {
 }
 
 export async function* readRecords(file: string): AsyncGenerator<BackupRecord> {
-  const text = createGunzip();
+  const text = createGunzip({ chunkSize: CHUNK_BYTES });
   // Its failure also ends `text`, and is thrown from there.
-  pipeline(createReadStream(file), text).catch(() => {});
+  pipeline(createReadStream(file, { highWaterMark: CHUNK_BYTES }), text).catch(() => {});
   try {
     for await (const line of linesOf(text.setEncoding('utf8')))
       yield recordSchema.parse(JSON.parse(line));
