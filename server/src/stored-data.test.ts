@@ -19,7 +19,7 @@ test.each(readdirSync(fixtures))(
     const store = await newStore();
     expect(
       await runCommand(store, 'restore', join(fixtures, release, 'backup.gz')),
-    ).toMatchObject({ code: 0 });
+    ).toEqual({ code: 0, output: expect.stringMatching(/^Restored/) });
     setClock(madeAt);
     onTestFinished(() => void vi.useRealTimers());
     const server = await startTestServer({ store });

@@ -2,8 +2,10 @@
 // values: PROPERTY_SEED picks another, and BAD_INPUT=all tries them all.
 import { readFileSync } from 'node:fs';
 import { inspect } from 'node:util';
+import { crc32 } from 'node:zlib';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { seededRandom } from '../lib/paths/testing/random.ts';
 import { readBody } from '../testing/client.ts';
 import {
   badBodies,
@@ -20,11 +22,15 @@ const openApi = JSON.parse(
 );
 const triesAll = process.env.BAD_INPUT === 'all';
 
-let draws = fc.readConfigureGlobal().seed;
-function some(values: unknown[], most: number) {
-  if (triesAll || values.length <= most) return values;
-  const subset = fc.subarray(values, { minLength: most, maxLength: most });
-  return fc.sample(fc.noBias(subset), { numRuns: 1, seed: (draws += 7919) })[0];
+/** Picks the same values for a route whichever other tests run. */
+function samplerFor(route: string) {
+  const random = seededRandom(crc32(route, fc.readConfigureGlobal().seed));
+  return (values: unknown[], most: number) =>
+    values
+      .map(value => ({ value, order: random() }))
+      .sort((a, b) => a.order - b.order)
+      .slice(0, triesAll ? undefined : most)
+      .map(({ value }) => value);
 }
 
 function resolved(schema = {}) {
@@ -126,6 +132,7 @@ test.each(Object.keys(rows))(
   '%s never answers bad input with a 5xx',
   { timeout: triesAll ? 900_000 : 120_000 },
   async route => {
+    const some = samplerFor(route);
     const isRead = route.startsWith('get');
     const begin = async () => {
       const { call, caller, scene } = stage(route);

@@ -37,10 +37,10 @@ export const rentalsRows: Record<string, Row> = {
   'get /stations/:id/offer': [SIGNED_IN, at('station')],
 
   'post /rentals': [SIGNED_IN, requesting({ kind: 'shoes' })],
-  'get /rentals/:id': [{ ...PRIVATE, clerk: 404 }, at('shoes')],
+  'get /rentals/:id': [{ clerk: 404, ...PRIVATE }, at('shoes')],
   'post /rentals/:id/cancel': [PRIVATE, at('shoes')],
   'post /bookings': [SIGNED_IN, requesting({ bag: true })],
-  'get /bookings/:id': [{ ...PRIVATE, clerk: 404 }, at('booking')],
+  'get /bookings/:id': [{ clerk: 404, ...PRIVATE }, at('booking')],
   'post /bookings/:id/cancel': [PRIVATE, at('booking')],
   'get /me/bookings': [SIGNED_IN, showing('booking')],
   'get /me/bookings/current': [SIGNED_IN, showing('booking')],
