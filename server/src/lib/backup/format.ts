@@ -79,7 +79,9 @@ async function* linesOf(chunks: AsyncIterable<string>) {
 export async function* readRecords(file: string): AsyncGenerator<BackupRecord> {
   const text = createGunzip({ chunkSize: CHUNK_BYTES });
   // Its failure also ends `text`, and is thrown from there.
-  pipeline(createReadStream(file, { highWaterMark: CHUNK_BYTES }), text).catch(() => {});
+  pipeline(createReadStream(file, { highWaterMark: CHUNK_BYTES }), text).catch(
+    () => {},
+  );
   try {
     for await (const line of linesOf(text.setEncoding('utf8')))
       yield recordSchema.parse(JSON.parse(line));
