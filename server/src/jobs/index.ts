@@ -1,4 +1,4 @@
-import { schedule } from 'node-cron';
+import { createTask } from 'node-cron';
 import type { Services } from '../lib/services.ts';
 import { accountJobs } from './account.ts';
 import { crewsJobs } from './crews.ts';
@@ -6,6 +6,8 @@ import { databaseJobs } from './database.ts';
 import type { Job } from './job.ts';
 import { rentalsJobs } from './rentals.ts';
 import { watchJobs } from './watch.ts';
+
+const LOOK_EVERY_MS = 20_000;
 
 export const jobs: Job[] = [
   ...databaseJobs,
@@ -30,14 +32,24 @@ export function startJobs(services: Services): () => Promise<void> {
     running.set(job, work);
   }
 
-  const tasks = jobs.map(job =>
-    schedule(job.schedule, () => begin(job), {
-      timezone: 'UTC',
-      suppressMissedWarning: true,
-    }),
-  );
+  // node-cron's own timer visits every minute that it missed, which after a jump of the clock blocks all requests.
+  const tasks = jobs.map(job => ({
+    job,
+    task: createTask(job.schedule, () => {}, { timezone: 'UTC' }),
+  }));
+  const thisMinute = () => new Date().setUTCSeconds(0, 0);
+  let seenMinute = thisMinute();
+  const timer = setInterval(() => {
+    const minute = thisMinute();
+    if (minute === seenMinute) return;
+    seenMinute = minute;
+    for (const { job, task } of tasks)
+      if (task.match(new Date(minute))) begin(job);
+  }, LOOK_EVERY_MS);
+
   return async () => {
-    await Promise.all(tasks.map(task => task.destroy()));
+    clearInterval(timer);
+    await Promise.all(tasks.map(({ task }) => task.destroy()));
     await Promise.all(running.values());
   };
 }
