@@ -125,5 +125,3 @@ export function useRentalWords() {
     };
   }, [t, format, sex, offsetMs]);
 }
-
-export type RentalWords = ReturnType<typeof useRentalWords>;

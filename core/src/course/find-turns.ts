@@ -53,10 +53,6 @@ export function* searchTurns(
     }));
 }
 
-/** The change of bearing `atM` along a line, positive to the right; null too near an end. */
-export const angleAt = (line: MeasuredLine, atM: number): number | null =>
-  bendAt(line, atM)?.angleDeg ?? null;
-
 function directionOf(angleDeg: number): Turn['direction'] {
   if (Math.abs(angleDeg) >= TURNAROUND_DEG) return 'straight';
   return angleDeg > 0 ? 'right' : 'left';

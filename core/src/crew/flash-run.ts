@@ -55,6 +55,3 @@ export function flashRunStatus(
   if (sinceStartMs >= 0) return 'started';
   return run.joinedCount >= run.cap ? 'full' : 'open';
 }
-
-export const isUpcoming = (status: FlashRunStatus): boolean =>
-  status === 'open' || status === 'full';

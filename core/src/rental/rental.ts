@@ -18,7 +18,6 @@ export type RentalStatus = (typeof RENTAL_STATUSES)[number];
 export const CANCELLATIONS = ['runner', 'store', 'write_off'] as const;
 
 /** An active rental holds its pair or locker, and its code. */
-export const ACTIVE_STATUSES = ['requested', 'picked_up'] as const;
 export const isActive = ({ status }: { status: RentalStatus }): boolean =>
   status === 'requested' || status === 'picked_up';
 

@@ -11,7 +11,7 @@ export { fileOutput } from './results.ts';
 
 export type Endpoint = Extract<Routing[string], { execute: unknown }>;
 
-/** Part of the routing table, with keys such as 'get /courses/:id'. The first match wins. */
+/** A routing table, with keys such as 'get /courses/:id'. The first match wins. */
 export type Routes = Record<`${Method} /${string}`, Endpoint>;
 
 function factories(

@@ -6,7 +6,6 @@ import {
 } from './server.ts';
 
 export * from './answers.ts';
-export type { Client } from './client.ts';
 export * from './server.ts';
 
 /** One server for a file or a `describe`, usable inside its tests and hooks. */

@@ -130,4 +130,3 @@ export async function startTestServer({
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-export type TestUser = Awaited<ReturnType<TestServer['signUp']>>;

@@ -1,7 +1,6 @@
 import type { Reply } from './api';
 
 export type Station = Reply<'get', '/stations/{id}'>;
-export type NearbyStation = Reply<'get', '/stations'>['stations'][number];
 export type Offer = Reply<'get', '/stations/{id}/offer'>;
 export type Slot = Offer['slots'][number];
 export type Today = Reply<'get', '/staff/today'>;

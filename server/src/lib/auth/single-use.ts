@@ -8,13 +8,11 @@ const NONCE_MINUTES = 10;
 
 export async function issueNonce(db: Db): Promise<string> {
   const nonce = newToken();
-  await db
-    .insert(singleUses)
-    .values({
-      kind: 'open_nonce',
-      hash: hashToken(nonce),
-      expiresAt: addMinutes(new Date(), NONCE_MINUTES),
-    });
+  await db.insert(singleUses).values({
+    kind: 'open_nonce',
+    hash: hashToken(nonce),
+    expiresAt: addMinutes(new Date(), NONCE_MINUTES),
+  });
   return nonce;
 }
 

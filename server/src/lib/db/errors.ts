@@ -12,10 +12,6 @@ export function driverError(error: unknown): DriverError | undefined {
   return cause instanceof Error ? cause : undefined;
 }
 
-/** Whether a statement broke the constraint or unique index of this name. */
-export const violates = (error: unknown, constraint: string): boolean =>
-  driverError(error)?.constraint === constraint;
-
 /** Connection exceptions, too many connections, shutdowns, and the socket's own failures. */
 const AWAY_CODE =
   /^(08...|53300|57P0.|ECONN(REFUSED|RESET)|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;

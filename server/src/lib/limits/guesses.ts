@@ -62,14 +62,12 @@ export async function limitGuesses<Result>(
       await lock(tx, key);
     await refuseIfSpent(tx, limits);
     if (result == null)
-      await tx
-        .insert(wrongGuesses)
-        .values(
-          limits.map(({ key, windowS }) => ({
-            key: storedKey(key),
-            expiresAt: addSeconds(new Date(), windowS),
-          })),
-        );
+      await tx.insert(wrongGuesses).values(
+        limits.map(({ key, windowS }) => ({
+          key: storedKey(key),
+          expiresAt: addSeconds(new Date(), windowS),
+        })),
+      );
   });
   return result;
 }

@@ -18,15 +18,13 @@ type NewSpot = SpotInput & { id: string; courseId?: string | null | undefined };
 export async function insertSpots(tx: Tx, authorId: string, added: NewSpot[]) {
   if (added.length === 0) return;
   const now = Date.now();
-  await tx
-    .insert(spots)
-    .values(
-      added.map((spot, i) => ({
-        ...spot,
-        authorId,
-        createdAt: new Date(now + i),
-      })),
-    );
+  await tx.insert(spots).values(
+    added.map((spot, i) => ({
+      ...spot,
+      authorId,
+      createdAt: new Date(now + i),
+    })),
+  );
 }
 
 /** Adds spots with their XP, within the daily limit. */
