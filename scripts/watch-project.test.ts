@@ -58,7 +58,6 @@ describe('the generated Android project', () => {
         'BODY_SENSORS',
         'FOREGROUND_SERVICE',
         'FOREGROUND_SERVICE_LOCATION',
-        'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
         'INTERNET',
         'MODIFY_AUDIO_SETTINGS',
         'POST_NOTIFICATIONS',

@@ -32,7 +32,7 @@ const withWearManifest: ConfigPlugin = config =>
 const withWearStyles: ConfigPlugin = config =>
   withAndroidStyles(config, mod => {
     const items = [
-      // A swipe would destroy the activity, and expo-speech falls silent with it.
+      // A sleeve or rain must not close the run's screen.
       ['AppTheme', 'android:windowSwipeToDismiss', 'false'],
       [
         'Theme.App.SplashScreen',
@@ -79,7 +79,15 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-location', { isAndroidForegroundServiceEnabled: true }],
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-audio',
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    '../plugins/with-lasting-speech',
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     'expo-secure-store',
   ],
