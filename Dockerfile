@@ -13,7 +13,7 @@ RUN --mount=from=build,source=/tmp,target=/packed \
   && npm cache clean --force \
   && install -d -o node -g node /data
 USER node
-ENV HOST=0.0.0.0 PORT=4000 DATA_DIR=/data NODE_ENV=production
+ENV HOST=0.0.0.0 PORT=4000 DATA_DIR=/data NODE_ENV=production MALLOC_ARENA_MAX=2
 VOLUME /data
 EXPOSE 4000
 HEALTHCHECK --start-period=5m CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(reply => process.exit(reply.ok ? 0 : 1))"]
