@@ -41,6 +41,7 @@ export async function tapMap(page, ...offsets) {
 }
 
 export async function middleOf(locator) {
+  await mapReady(locator.page());
   const { x, y, width, height } = await locator.boundingBox();
   return [x + width / 2, y + height / 2];
 }
