@@ -41,8 +41,10 @@ export async function tapMap(page, ...offsets) {
 }
 
 export async function middleOf(locator) {
-  await mapReady(locator.page());
-  const { x, y, width, height } = await locator.boundingBox();
+  // A pin is replaced when MapLibre takes over from the plain picture.
+  let box;
+  await expect.poll(async () => (box = await locator.boundingBox())).not.toBeNull();
+  const { x, y, width, height } = box;
   return [x + width / 2, y + height / 2];
 }
 
