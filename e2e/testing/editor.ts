@@ -43,7 +43,9 @@ export async function tapMap(page, ...offsets) {
 export async function middleOf(locator) {
   // A pin is replaced when MapLibre takes over from the plain picture.
   let box;
-  await expect.poll(async () => (box = await locator.boundingBox())).not.toBeNull();
+  await expect
+    .poll(async () => (box = await locator.boundingBox()))
+    .not.toBeNull();
   const { x, y, width, height } = box;
   return [x + width / 2, y + height / 2];
 }

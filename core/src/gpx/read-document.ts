@@ -4,7 +4,7 @@ import type { LatLng } from '../geo/point.ts';
 import { decode } from './decode.ts';
 import type { Work } from './pacing.ts';
 import { GpxRefusal } from './problems.ts';
-import { localName, sliceXml, type XmlSlice } from './slice-xml.ts';
+import { localName, sliceXml } from './slice-xml.ts';
 
 /** The text of an element's simple children, by their local names. */
 export type Labels = Partial<Record<(typeof LABELS)[number], string>>;
@@ -26,11 +26,9 @@ export interface GpxDocument {
   unreadablePoints: number;
 }
 
-type Attributes = Partial<Record<string, string>> | undefined;
-
 /** A node of fast-xml-parser's ordered tree: `{[name]: children, ':@': attributes}`. */
 type XmlNode = Record<string, XmlNode[]> & {
-  ':@'?: Attributes;
+  ':@'?: Record<string, string>;
   '#text'?: string;
 };
 
@@ -38,9 +36,6 @@ const LABELS = ['name', 'desc', 'sym', 'type', 'surface'] as const;
 const CDATA = '#cdata';
 /** The share of an import's progress that reading takes. */
 const READING = 0.9;
-
-/** A point's tag as nearly every program writes it. */
-const USUAL_POINT = /^<\w+ lat="([-\d.]+)" lon="([-\d.]+)" ?\/?>$/;
 
 const entities = new EntityDecoder({ namedEntities: ALL_ENTITIES });
 
@@ -62,16 +57,15 @@ export function* readDocument(bytes: Uint8Array): Work<GpxDocument> {
     jPath: false,
     stopNodes: unparsed.map(name => `..${name}`),
   });
-  const parse = (xml: string): XmlNode[] => {
+  const { document, visit } = createReader();
+  for (const { xml, reopened, end } of sliceXml(text, unparsed)) {
+    let nodes: XmlNode[];
     try {
-      return parser.parse(xml);
+      nodes = parser.parse(xml);
     } catch {
       throw new GpxRefusal('gpx_malformed');
     }
-  };
-  const { document, visit, addUsualPoints } = createReader();
-  for (const { xml, reopened, end, wholes } of sliceXml(text, unparsed)) {
-    if (!addUsualPoints(wholes)) visit(parse(xml), '', reopened);
+    visit(nodes, '', reopened);
     yield (READING * end) / text.length;
   }
   return document;
@@ -96,45 +90,35 @@ function createReader() {
     return added;
   };
 
-  function positionOf(attributes: Attributes): LatLng | null {
-    const lat = toNumber(attributes?.lat);
-    const lng = toNumber(attributes?.lon);
+  function positionOf(node: XmlNode): LatLng | null {
+    const lat = toNumber(node[':@']?.lat);
+    const lng = toNumber(node[':@']?.lon);
     if (Number.isNaN(lat + lng)) document.unreadablePoints++;
     // Devices write 0,0 for no fix, and latitudes such as 100 to mark a pause.
     const possible = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
     return possible && (lat !== 0 || lng !== 0) ? [lat, lng] : null;
   }
 
-  function addPoint(attributes: Attributes, content = ''): number {
-    const point = positionOf(attributes);
+  function addPoint(node: XmlNode, content = ''): number {
+    const point = positionOf(node);
     if (!point) return -1;
     segment ??= addSegment(document.trackSegments);
     segment.contents.push(content);
     return segment.points.push(point) - 1;
   }
 
-  /** The middle of a long file is only such points, which need no tree. False for any other slice. */
-  function addUsualPoints(wholes: XmlSlice['wholes']): boolean {
-    const tags = wholes?.map(({ tag }) => USUAL_POINT.exec(tag));
-    if (!tags?.every(tag => tag !== null)) return false;
-    tags.forEach(([, lat, lon], i) =>
-      addPoint({ lat, lon }, wholes![i]!.content),
-    );
-    return true;
-  }
-
   function begin(name: string, parent: string, node: XmlNode) {
     const children = node[name]!;
     if (name === 'trkpt' || name === 'rtept')
-      routePoint = addPoint(node[':@'], children[0]?.['#text']);
-    else if (name === 'rpt' && segment) addPoint(node[':@']);
+      routePoint = addPoint(node, children[0]?.['#text']);
+    else if (name === 'rpt' && segment) addPoint(node);
     else if (name === 'trkseg') segment = addSegment(document.trackSegments);
     else if (name === 'ele' && parent === 'rtept' && segment && routePoint >= 0)
       segment.contents[routePoint] = `<ele>${textOf(children)}</ele>`;
     else if (parent === 'gpx' && ['trk', 'rte', 'wpt'].includes(name)) {
       labels = {};
       segment = name === 'rte' ? addSegment(document.routes) : null;
-      const point = name === 'wpt' && positionOf(node[':@']);
+      const point = name === 'wpt' && positionOf(node);
       if (point) document.waypoints.push({ point, labels });
     } else {
       const label = LABELS.find(known => known === name);
@@ -156,7 +140,7 @@ function createReader() {
     });
   }
 
-  return { document, visit, addUsualPoints };
+  return { document, visit };
 }
 
 /** No field holds more, even written wholly in entities, so the rest is not worth decoding. */

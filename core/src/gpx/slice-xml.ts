@@ -7,8 +7,6 @@ export interface XmlSlice {
   reopened: number;
   /** Where it ends in the whole text. */
   end: number;
-  /** Its elements, when it holds only such as are named in `whole`. */
-  wholes: { tag: string; content: string }[] | null;
 }
 
 const SLICE_CHARS = 32 * 1024;
@@ -45,8 +43,6 @@ export function* sliceXml(
   let sawRoot = false;
   let from = 0;
   let reopened: string[] = [];
-  let wholes: XmlSlice['wholes'] = [];
-  let contentStart = 0;
 
   const cutAt = (end: number): XmlSlice => {
     const slice = {
@@ -56,9 +52,7 @@ export function* sliceXml(
         open.reduce((tags, name) => `</${name}>${tags}`, ''),
       reopened: reopened.length,
       end,
-      wholes,
     };
-    wholes = [];
     reopened = [...open];
     from = end;
     return slice;
@@ -94,24 +88,14 @@ export function* sliceXml(
     if (end < 0 || name === '' || name.length > MAX_NAME_CHARS)
       throw broken(at);
 
-    const isInWhole = open.length >= wholeDepth;
-    const startsWhole =
-      !isInWhole && first !== SLASH && whole.includes(localName(name));
-    if (startsWhole) {
-      wholes?.push({ tag: text.slice(at, end), content: '' });
-      contentStart = end;
-    } else if (!isInWhole) wholes = null;
-
     if (first === SLASH) {
-      if (open.length === wholeDepth) {
-        wholeDepth = Infinity;
-        if (wholes) wholes.at(-1)!.content = text.slice(contentStart, at);
-      }
+      if (open.length === wholeDepth) wholeDepth = Infinity;
       if (open.pop() !== name) throw broken(at);
       if (open.length === 0) yield cutAt(end);
     } else if (text.charCodeAt(end - 2) !== SLASH) {
       if (open.push(name) > MAX_DEPTH) throw new GpxRefusal('gpx_too_deep');
-      if (startsWhole) wholeDepth = open.length;
+      if (open.length < wholeDepth && whole.includes(localName(name)))
+        wholeDepth = open.length;
     }
   }
   if (!sawRoot) throw new GpxRefusal('gpx_not_gpx');
