@@ -7,11 +7,10 @@ import {
   figures,
   gpxFile,
   importFile,
-  mapReady,
-  middleOf,
   saveAs,
   shownM,
   STREETS,
+  tapMap,
 } from './testing/editor.ts';
 import { expect, test } from './testing/fixtures.ts';
 
@@ -156,9 +155,8 @@ test('reshapes one stretch of an imported line, and leaves the rest unmoved', as
   const before = await saveAs(page, author);
 
   await button(page, 'Edit').click();
-  await mapReady(page);
-  const [x, y] = await middleOf(button(page, 'Start point'));
-  await page.mouse.click(x + 147, y);
+  // The map opens centred on the line, so this is its middle.
+  await tapMap(page, [0, 0]);
   await dragBy(page, button(page, 'Point 2'), [0, -30]);
   expect(await shownM(page)).toBeGreaterThan(1020);
   const { polyline } = await saveAs(page, author);
